@@ -1,0 +1,35 @@
+import type { Category } from "./schemas.ts";
+
+type TreeNode = Pick<Category, "id" | "parentId">;
+
+/** The given ids and those of all categories below them, each once. */
+export function withDescendants(ids: Iterable<string>, all: readonly TreeNode[]): Set<string> {
+  const children = childrenByParent(all);
+  const found = new Set(ids);
+  for (const id of found) {
+    for (const child of children.get(id) ?? []) found.add(child.id);
+  }
+  return found;
+}
+
+/** The top level is under `null`. */
+export function childrenByParent<Node extends TreeNode>(
+  all: readonly Node[],
+): Map<string | null, Node[]> {
+  const children = new Map<string | null, Node[]>();
+  for (const node of all) {
+    const siblings = children.get(node.parentId);
+    if (siblings) siblings.push(node);
+    else children.set(node.parentId, [node]);
+  }
+  return children;
+}
+
+/** From the top level down to the category itself. */
+export function pathTo<Node extends TreeNode>(
+  id: string | null,
+  byId: ReadonlyMap<string, Node>,
+): Node[] {
+  const node = id === null ? undefined : byId.get(id);
+  return node ? [...pathTo(node.parentId, byId), node] : [];
+}

@@ -1,0 +1,88 @@
+import { describeCurrency } from "../currencies/catalogue.ts";
+import { type DecimalText, Exact, ONE, roundTo, toText, ZERO } from "../money/decimal.ts";
+import { RATE_BASE, type RateSnapshot } from "./schemas.ts";
+
+/** The rates in force on one day. A currency with no rate is an ordinary result. */
+export type DayRates = (code: string) => RateSnapshot | undefined;
+
+type Price = { perDollar: Exact; inDollars: Exact };
+
+const DOLLAR: Price = { perDollar: ONE, inDollars: ONE };
+
+/** Dividing at 80 digits is the dearest step of a valuation, so each rate is divided once. */
+const prices = new WeakMap<RateSnapshot, Price>();
+
+function priceOf(code: string, rates: DayRates): Price | undefined {
+  if (code === RATE_BASE) return DOLLAR;
+  const snapshot = rates(code);
+  if (!snapshot) return undefined;
+  let price = prices.get(snapshot);
+  if (!price) {
+    const perDollar = new Exact(snapshot.rate);
+    price = { perDollar, inDollars: ONE.div(perDollar) };
+    prices.set(snapshot, price);
+  }
+  return price;
+}
+
+export function dayRatesOf(snapshots: readonly RateSnapshot[]): DayRates {
+  const byCode = new Map(snapshots.map((snapshot) => [snapshot.code, snapshot]));
+  return (code) => byCode.get(code);
+}
+
+export function hasRate(code: string, rates: DayRates): boolean {
+  return code === RATE_BASE || rates(code) !== undefined;
+}
+
+export function canConvert(from: string, to: string, rates: DayRates): boolean {
+  return from === to || (hasRate(from, rates) && hasRate(to, rates));
+}
+
+/** The unrounded worth of amounts in several currencies. What cannot be converted is left out. */
+export function worthOf(
+  amounts: Iterable<readonly [code: string, amount: Exact]>,
+  currency: string,
+  rates: DayRates,
+): Exact {
+  let native = ZERO;
+  let dollars = ZERO;
+  for (const [code, amount] of amounts) {
+    if (code === currency) {
+      native = native.plus(amount);
+      continue;
+    }
+    const price = priceOf(code, rates);
+    if (price) dollars = dollars.plus(amount.times(price.inDollars));
+  }
+  const target = priceOf(currency, rates);
+  return target ? native.plus(dollars.times(target.perDollar)) : native;
+}
+
+/** Unrounded, or null where a rate is missing. */
+export function convert(
+  amount: Exact | DecimalText,
+  from: string,
+  to: string,
+  rates: DayRates,
+): Exact | null {
+  return canConvert(from, to, rates) ? worthOf([[from, new Exact(amount)]], to, rates) : null;
+}
+
+/** The one rounding that a converted figure gets. */
+export function roundIn(value: Exact, currency: string): Exact {
+  return roundTo(value, describeCurrency(currency).roundingDecimals);
+}
+
+/** A converted figure as the API sends it: rounded, with all of the currency's decimals. */
+export function figureIn(value: Exact, currency: string): DecimalText {
+  return toText(roundIn(value, currency), describeCurrency(currency).roundingDecimals);
+}
+
+/** 1 `base` = `rate` `quote`. */
+export type PairRate = { base: string; quote: string; rate: Exact };
+
+/** The same rate as people say it, with the dearer currency first: 1 USD = 25,000 VND. */
+export function dearerFirst(pair: PairRate): PairRate {
+  if (pair.rate.gte(1)) return pair;
+  return { base: pair.quote, quote: pair.base, rate: ONE.div(pair.rate) };
+}
