@@ -1,0 +1,7 @@
+import { rateEndpoints } from "@homesum/domain/rates/schemas.ts";
+import { userRoute } from "../../http/route.ts";
+import { listRates } from "./stored-rates.ts";
+
+export const rateRoutes = [
+  userRoute(rateEndpoints.latest, (scope, { query }) => listRates(scope, query.on)),
+];

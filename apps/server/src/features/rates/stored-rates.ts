@@ -1,0 +1,114 @@
+import type { Queryable } from "@homesum/database/connection.ts";
+import { hourlyRates, rateRevisions, rates } from "@homesum/database/tables/rates.ts";
+import { earlierOf, type PlainDate } from "@homesum/domain/dates/plain-date.ts";
+import { midnightInZone } from "@homesum/domain/dates/zones.ts";
+import {
+  openRateBook,
+  type RateBook,
+  type RateHistory,
+  type UserDay,
+} from "@homesum/domain/rates/rate-book.ts";
+import { type LatestRates, RATE_BASE } from "@homesum/domain/rates/schemas.ts";
+import { and, type Column, desc, eq, inArray, lt, lte, type SQL, sql } from "drizzle-orm";
+import type { Scope } from "../../scope.ts";
+
+/** The rates of the given currencies and of the primary, on any of the user's days. */
+export async function loadRateBook(scope: Scope, codes: Iterable<string>): Promise<RateBook> {
+  const { db, rateCache, primary } = scope;
+  const wanted = [...new Set([primary, ...codes])];
+  const revisions = await db
+    .select()
+    .from(rateRevisions)
+    .where(inArray(rateRevisions.code, wanted));
+
+  const histories = new Map<string, RateHistory>();
+  for (const { code, revision } of revisions) {
+    let history = rateCache.get(code);
+    if (history?.revision !== revision) {
+      history = { ...(await readHistory(db, code)), revision };
+      rateCache.set(code, history);
+    }
+    histories.set(code, history);
+  }
+  return openRateBook(histories, userDayOf(scope));
+}
+
+/** Every currency's rate on one day. It reads only the rows that the rate book could choose. */
+export async function listRates(scope: Scope, on: PlainDate = scope.today): Promise<LatestRates> {
+  const { db, today } = scope;
+  const day = userDayOf(scope);
+  const dated = db
+    .select(snapshotColumns(rates))
+    .from(rates)
+    .where(and(eq(rates.code, rateRevisions.code), lte(rates.date, earlierOf(on, today))))
+    .orderBy(desc(rates.date))
+    .limit(2)
+    .as("rate");
+  const hourly = db
+    .select(snapshotColumns(hourlyRates))
+    .from(hourlyRates)
+    .where(
+      and(
+        eq(hourlyRates.code, rateRevisions.code),
+        on < today ? lt(hourlyRates.fetchedAt, day.midnight) : undefined,
+      ),
+    )
+    .orderBy(desc(hourlyRates.fetchedAt))
+    .limit(1)
+    .as("rate");
+
+  const histories = new Map<string, RateHistory>();
+  for (const [kind, source] of [
+    ["dated", dated],
+    ["hourly", hourly],
+  ] as const) {
+    const rows = await db
+      .select()
+      .from(rateRevisions)
+      .crossJoinLateral(source)
+      .orderBy(source.date);
+    for (const { rate } of rows) {
+      const history = histories.get(rate.code) ?? { dated: [], hourly: [] };
+      histories.set(rate.code, { ...history, [kind]: [...history[kind], rate] });
+    }
+  }
+  const inForce = openRateBook(histories, day)(on);
+  return {
+    base: RATE_BASE,
+    items: [...histories.keys()].sort().flatMap((code) => inForce(code) ?? []),
+  };
+}
+
+function userDayOf({ today, profile }: Scope): UserDay {
+  return { today, midnight: midnightInZone(today, profile.timeZone) };
+}
+
+async function readHistory(db: Queryable, code: string): Promise<RateHistory> {
+  return {
+    dated: await db
+      .select(snapshotColumns(rates))
+      .from(rates)
+      .where(eq(rates.code, code))
+      .orderBy(rates.date),
+    hourly: await db
+      .select(snapshotColumns(hourlyRates))
+      .from(hourlyRates)
+      .where(eq(hourlyRates.code, code))
+      .orderBy(hourlyRates.fetchedAt),
+  };
+}
+
+function snapshotColumns(table: typeof rates | typeof hourlyRates) {
+  const { code, rate, date, source } = table;
+  const isoText = (column: Column): SQL<string> =>
+    sql`to_char(${column}, 'YYYY-MM-DD"T"HH24:MI:SS"Z"')`;
+  return {
+    code,
+    rate,
+    date,
+    source,
+    asOf: isoText(table.asOf).as("as_of"),
+    fetchedAt: isoText(table.fetchedAt).as("arrived_at"),
+    live: sql<boolean>`${table === rates ? rates.live : sql`true`}`.as("live"),
+  };
+}

@@ -1,0 +1,25 @@
+import { once } from "node:events";
+import { createServer } from "node:http";
+import type { AddressInfo } from "node:net";
+import { getRequestListener } from "@hono/node-server";
+import type { Hono } from "hono";
+import type { Runtime } from "../runtime.ts";
+import { buildApi } from "./api.ts";
+
+export type Listener = { url: string; stop: () => Promise<void> };
+
+export async function listen(runtime: Runtime, app: Hono = buildApi(runtime)): Promise<Listener> {
+  const { HOST, PORT } = runtime.settings;
+  const server = createServer(getRequestListener(app.fetch)).listen(PORT, HOST);
+  await once(server, "listening");
+  const { port } = server.address() as AddressInfo;
+  return {
+    url: `http://${HOST.includes(":") ? `[${HOST}]` : HOST}:${port}`,
+    async stop() {
+      // A connection that is kept alive falls idle only once its last request is answered.
+      const sweep = setInterval(() => server.closeIdleConnections(), 20);
+      await once(server.close(), "close");
+      clearInterval(sweep);
+    },
+  };
+}

@@ -1,0 +1,36 @@
+import type { Endpoint, ParsedRequestOf, ReplyOf } from "@homesum/domain/api/endpoint.ts";
+import type { Runtime } from "../runtime.ts";
+import type { Scope } from "../scope.ts";
+
+export type Caller = { runtime: Runtime; clientAddress: string; token: string };
+
+/** A handler may answer with a `Response` of its own, to stream a file. */
+type Answer<E extends Endpoint> = Promise<ReplyOf<E> | Response>;
+
+export type Route =
+  | {
+      endpoint: Endpoint;
+      access: "open";
+      handle: (caller: Caller, request: never) => Promise<unknown>;
+    }
+  | {
+      endpoint: Endpoint;
+      access: "user";
+      handle: (scope: Scope, request: never, caller: Caller) => Promise<unknown>;
+    };
+
+/** A route for a signed-in user. Any but a GET runs inside `writeAs`. */
+export function userRoute<E extends Endpoint>(
+  endpoint: E,
+  handle: (scope: Scope, request: ParsedRequestOf<E>, caller: Caller) => Answer<E>,
+): Route {
+  return { endpoint, access: "user", handle };
+}
+
+/** A route that needs no session. */
+export function openRoute<E extends Endpoint>(
+  endpoint: E,
+  handle: (caller: Caller, request: ParsedRequestOf<E>) => Answer<E>,
+): Route {
+  return { endpoint, access: "open", handle };
+}

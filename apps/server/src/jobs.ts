@@ -1,0 +1,5 @@
+import { forgetOldCodesJob } from "./features/sign-in/email-codes.ts";
+import { forgetDeletedJob } from "./features/transactions/deletion.ts";
+import type { Job } from "./services/job-queue.ts";
+
+export const jobs: readonly Job[] = [forgetOldCodesJob, forgetDeletedJob];

@@ -1,0 +1,20 @@
+import type { Database } from "@homesum/database/connection.ts";
+import type { Logger } from "pino";
+import { newRateCache, type RateCache } from "./features/rates/rate-cache.ts";
+import type { Mailer } from "./services/mail.ts";
+import type { Settings } from "./settings.ts";
+
+/** All that reaches outside the process. An entry point hands in real ones, or stand-ins. */
+export type Services = {
+  db: Database;
+  clock: () => Date;
+  log: Logger;
+  mailer: Mailer;
+};
+
+/** What routes and jobs work with. */
+export type Runtime = Services & { settings: Settings; rateCache: RateCache };
+
+export function newRuntime(settings: Settings, services: Services): Runtime {
+  return { ...services, settings, rateCache: newRateCache() };
+}

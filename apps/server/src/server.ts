@@ -1,0 +1,18 @@
+import { listen } from "./http/listen.ts";
+import { jobs } from "./jobs.ts";
+import { newRuntime, type Runtime, type Services } from "./runtime.ts";
+import { startJobQueue } from "./services/job-queue.ts";
+import type { Settings } from "./settings.ts";
+
+export type RunningServer = { url: string; runtime: Runtime; stop: () => Promise<void> };
+
+/** Serves the API and works off jobs, on a migrated database. `stop` lets both finish first. */
+export async function startServer(settings: Settings, services: Services): Promise<RunningServer> {
+  const runtime = newRuntime(settings, services);
+  const queue = await startJobQueue(runtime, jobs);
+  const http = await listen(runtime);
+  async function stop(): Promise<void> {
+    await Promise.all([http.stop(), queue.stop()]);
+  }
+  return { url: http.url, runtime, stop };
+}
