@@ -1,6 +1,18 @@
-import { bigint, boolean, index, integer, pgTable, text } from "drizzle-orm/pg-core";
+import { IDENTITY_PROVIDERS } from "@homesum/domain/sign-in/schemas.ts";
+import {
+  bigint,
+  boolean,
+  index,
+  integer,
+  pgEnum,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from "drizzle-orm/pg-core";
 import { instant } from "../columns.ts";
 import { owner } from "../ownership.ts";
+import { profiles } from "./profiles.ts";
 
 /** Also the record that sign-in is throttled by. Addresses are keyed hashes, like the codes. */
 export const signInCodes = pgTable(
@@ -28,4 +40,33 @@ export const sessions = pgTable(
     createdAt: instant().notNull(),
   },
   (table) => [index("sessions_by_user").on(table.userId)],
+);
+
+export const identityProvider = pgEnum("identity_provider", IDENTITY_PROVIDERS);
+
+export const identities = pgTable(
+  "identities",
+  {
+    provider: identityProvider().notNull(),
+    subject: text().notNull(),
+    userId: owner(),
+    createdAt: instant().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.provider, table.subject] }),
+    index("identities_by_user").on(table.userId),
+  ],
+);
+
+/** Apple's refresh tokens, kept only to be revoked. */
+export const appleTokens = pgTable(
+  "apple_tokens",
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    /** Null once the profile is deleted, which makes the token due. */
+    userId: uuid().references(() => profiles.id, { onDelete: "set null" }),
+    encryptedToken: text().notNull(),
+    failedTries: integer().notNull().default(0),
+  },
+  (table) => [index("apple_tokens_by_user").on(table.userId)],
 );

@@ -2,6 +2,8 @@ import { z } from "zod";
 import { endpoint } from "../api/endpoint.ts";
 import { profileSchema } from "../profile/schemas.ts";
 
+export const IDENTITY_PROVIDERS = ["apple", "google"] as const;
+
 const NOT_AN_ADDRESS = "Enter an email address, such as name@example.com.";
 
 export const emailField = z
