@@ -1,6 +1,7 @@
 import { accountRoutes } from "../features/accounts/routes.ts";
 import { netWorthRoutes } from "../features/net-worth/routes.ts";
 import { profileRoutes } from "../features/profile/routes.ts";
+import { rankingRoutes } from "../features/ranking/routes.ts";
 import { rateRoutes } from "../features/rates/routes.ts";
 import { signInRoutes } from "../features/sign-in/routes.ts";
 import { suggestionRoutes } from "../features/suggestions/routes.ts";
@@ -15,6 +16,7 @@ export const routes: readonly Route[] = [
   ...suggestionRoutes,
   ...accountRoutes,
   ...transactionRoutes,
+  ...rankingRoutes,
   ...rateRoutes,
   ...netWorthRoutes,
 ];

@@ -1,7 +1,9 @@
 import { z } from "zod";
 import type { PlainDate } from "./plain-date.ts";
 
-export const groupingSchema = z.enum(["day", "month", "year"], "Use day, month or year.");
+export const GROUPINGS = ["day", "month", "year"] as const;
+
+export const groupingSchema = z.enum(GROUPINGS, "Use day, month or year.");
 export type Grouping = z.infer<typeof groupingSchema>;
 
 const KEY_LENGTH: Record<Grouping, number> = { day: 10, month: 7, year: 4 };

@@ -15,3 +15,20 @@ export function presetRange(preset: RangePreset, today: PlainDate): DateRange {
   };
   return { from: starts[preset], to: today };
 }
+
+/** A range as it is saved: a preset, which moves with today, or two fixed dates. */
+export type SavedRange = RangePreset | `${string}..${string}`;
+
+export function isPreset(range: string): range is RangePreset {
+  return RANGE_PRESETS.some((preset) => preset === range);
+}
+
+export function saveRange({ from, to }: DateRange): SavedRange {
+  return `${from}..${to}`;
+}
+
+export function resolveRange(range: SavedRange, today: PlainDate): DateRange {
+  if (isPreset(range)) return presetRange(range, today);
+  const [from, to] = range.split("..") as [PlainDate, PlainDate];
+  return { from, to };
+}

@@ -1,0 +1,1 @@
+export const CHART_TYPES = ["line", "bar", "pie"] as const;
