@@ -36,3 +36,14 @@ export const rateRevisions = pgTable("rate_revisions", {
   code: text().primaryKey(),
   revision: bigint({ mode: "number" }).notNull(),
 });
+
+/** The days that a history feed has answered for. A market's closed days leave no other trace. */
+export const backfilledDays = pgTable(
+  "backfilled_days",
+  {
+    /** A hash, since the feed's address may hold a key. */
+    feed: text().notNull(),
+    date: plainDate().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.feed, table.date] })],
+);
