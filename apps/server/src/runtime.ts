@@ -2,6 +2,7 @@ import type { Database } from "@homesum/database/connection.ts";
 import type { Logger } from "pino";
 import { newRateCache, type RateCache } from "./features/rates/rate-cache.ts";
 import type { Mailer } from "./services/mail.ts";
+import type { PushSender } from "./services/push.ts";
 import type { Settings } from "./settings.ts";
 
 /** All that reaches outside the process. An entry point hands in real ones, or stand-ins. */
@@ -10,6 +11,8 @@ export type Services = {
   clock: () => Date;
   log: Logger;
   mailer: Mailer;
+  /** Without one, no alerts go out. */
+  pushSender?: PushSender;
 };
 
 /** What routes and jobs work with. */

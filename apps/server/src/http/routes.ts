@@ -1,9 +1,13 @@
 import { accountRoutes } from "../features/accounts/routes.ts";
+import { alertRoutes } from "../features/alerts/routes.ts";
+import { catchUpRoutes } from "../features/catch-up/routes.ts";
 import { netWorthRoutes } from "../features/net-worth/routes.ts";
 import { profileRoutes } from "../features/profile/routes.ts";
 import { rankingRoutes } from "../features/ranking/routes.ts";
 import { rateRoutes } from "../features/rates/routes.ts";
+import { scheduleRoutes } from "../features/schedules/routes.ts";
 import { signInRoutes } from "../features/sign-in/routes.ts";
+import { subscriptionRoutes } from "../features/subscriptions/routes.ts";
 import { suggestionRoutes } from "../features/suggestions/routes.ts";
 import { transactionRoutes } from "../features/transactions/routes.ts";
 import { healthRoute } from "./health.ts";
@@ -17,6 +21,10 @@ export const routes: readonly Route[] = [
   ...accountRoutes,
   ...transactionRoutes,
   ...rankingRoutes,
+  ...scheduleRoutes,
+  ...subscriptionRoutes,
+  ...catchUpRoutes,
+  ...alertRoutes,
   ...rateRoutes,
   ...netWorthRoutes,
 ];

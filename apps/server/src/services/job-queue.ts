@@ -5,11 +5,13 @@ export type Job = {
   name: string;
   /** A crontab time in UTC. Each run happens on one server only. */
   cron?: string;
+  /** Also runs whenever a server starts, to make up for downtime. */
+  atStart?: boolean;
   /** A job that throws is tried again later. */
   run: (runtime: Runtime, payload: unknown, helpers: JobHelpers) => Promise<void>;
 };
 
-export function startJobQueue(runtime: Runtime, jobs: readonly Job[]): Promise<Runner> {
+export async function startJobQueue(runtime: Runtime, jobs: readonly Job[]): Promise<Runner> {
   const { log, settings } = runtime;
   const task = (job: Job) => (payload: unknown, helpers: JobHelpers) =>
     job.run(runtime, payload, helpers).catch((err: Error) => {
@@ -18,7 +20,7 @@ export function startJobQueue(runtime: Runtime, jobs: readonly Job[]): Promise<R
       throw new Error(`${job.name} failed`);
     });
 
-  return run({
+  const runner = await run({
     connectionString: settings.DATABASE_URL,
     concurrency: 3,
     maxPoolSize: 4,
@@ -31,4 +33,8 @@ export function startJobQueue(runtime: Runtime, jobs: readonly Job[]): Promise<R
       jobs.flatMap(({ name, cron }) => (cron ? { task: name, match: cron } : [])),
     ),
   });
+  for (const { name, atStart } of jobs) {
+    if (atStart) await runner.addJob(name, {}, { jobKey: name });
+  }
+  return runner;
 }

@@ -34,9 +34,11 @@ export async function findOrCreateProfile(
 export async function updateProfile(scope: Scope, changes: ProfileChanges): Promise<Profile> {
   const changed = { ...scope.profile, ...changes };
   const { primaryCurrency, timeZone } = changed;
+  // Another zone has another midnight, which the daily job works out on its next run.
+  const dailyJobAt = timeZone === scope.profile.timeZone ? undefined : scope.now;
   await scope.db
     .update(profiles)
-    .set({ primaryCurrency, timeZone })
+    .set({ primaryCurrency, timeZone, dailyJobAt })
     .where(eq(profiles.id, scope.userId));
   return presentProfile(changed, scope.now);
 }

@@ -8,7 +8,7 @@ import { eq, getTableColumns } from "drizzle-orm";
 import type { Runtime } from "../../runtime.ts";
 import { presentProfile } from "../profile/profile.ts";
 
-function hashOf(token: string): string {
+export function hashOf(token: string): string {
   return createHash("sha256").update(token).digest("base64url");
 }
 
