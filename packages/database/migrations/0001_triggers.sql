@@ -24,7 +24,8 @@ CREATE VIEW flows AS
 -- The argument is 1 for rows that come and -1 for rows that go.
 CREATE FUNCTION keep_flow_totals() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
-  UPDATE accounts SET flow_total = trim_scale(flow_total + TG_ARGV[0]::int * moved.amount)
+  UPDATE accounts
+  SET flow_total = trim_scale(flow_total + TG_ARGV[0]::int * moved.amount), searched_on = NULL
   FROM (
     SELECT user_id, side.account_id, sum(side.amount) AS amount
     FROM changed, LATERAL (

@@ -17,6 +17,8 @@ export const accounts = pgTable(
     openingDate: plainDate().notNull(),
     /** The sum of all of its transactions, upcoming ones too. A trigger keeps it. */
     flowTotal: decimal().notNull().default(sql`0`),
+    /** When its expenses were searched for subscriptions. That trigger clears it on any change. */
+    searchedOn: plainDate(),
     emoji: text().notNull(),
     color: text().notNull(),
     position: integer().notNull(),

@@ -4,7 +4,7 @@ import { isNear, priceOf } from "./series.ts";
 
 type Suggestion = Finding & { id?: string };
 
-/** Nobody reads more. The rest follow as these are tracked or dismissed. */
+/** From one search. Nobody reads more, and the rest follow as these are tracked or dismissed. */
 const MOST_SUGGESTIONS = 200;
 
 /**

@@ -1,4 +1,4 @@
-import { type DecimalText, Exact } from "../money/decimal.ts";
+import type { DecimalText } from "../money/decimal.ts";
 import type { Frequency } from "../schedules/schemas.ts";
 
 /** `age` is in days before today. */
@@ -27,7 +27,8 @@ const LOOK_BACK = 4;
 
 /** In units of the 18th decimal: exact, and cheap to compare many times over. */
 export function priceOf(amount: DecimalText): bigint {
-  return BigInt(new Exact(amount).toFixed(18).replace(".", ""));
+  const [whole, decimals = ""] = amount.split(".");
+  return BigInt(whole + decimals.padEnd(18, "0"));
 }
 
 /** The prices that lie within 5% of this one, whichever is the smaller. */

@@ -7,7 +7,7 @@ import type { AccountToday } from "@homesum/domain/net-worth/today.ts";
 import { and, eq, getTableColumns, gte, sql } from "drizzle-orm";
 import type { Scope } from "../../scope.ts";
 
-const { flowTotal, position, ...shownColumns } = getTableColumns(accounts);
+const { flowTotal, position, searchedOn, ...shownColumns } = getTableColumns(accounts);
 
 /** Works back from each account's running total, so that the past is never read. */
 export async function readAccountsToday({ db, userId, today }: Scope): Promise<AccountToday[]> {
