@@ -23,6 +23,8 @@ export function apiUser(send) {
         openingBalance,
         ...more,
       }),
+    addCategory: (name, parent, more = {}) =>
+      post("/categories", { name, kind: "expense", parentId: parent?.id, ...more }),
     add: (type, account, amount, date, more = {}) =>
       post("/transactions", { type, accountId: account.id, amount, date, ...more }),
   };

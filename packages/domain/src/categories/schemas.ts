@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { collectionEndpoints } from "../api/endpoint.ts";
+import { collectionEndpoints, endpoint } from "../api/endpoint.ts";
 import { colorField, emojiField, idField, nameField } from "../api/fields.ts";
 
 export const CATEGORY_KINDS = ["income", "expense"] as const;
@@ -24,8 +24,24 @@ export type CategoryDraft = z.infer<typeof categoryDraftSchema>;
 const categoryChangesSchema = editable.partial();
 export type CategoryChanges = z.infer<typeof categoryChangesSchema>;
 
-export const categoryEndpoints = collectionEndpoints("/categories", "category", {
-  entity: categorySchema,
-  draft: categoryDraftSchema,
-  changes: categoryChangesSchema,
+/** Each count covers all of the category's descendants too. */
+const categoryUsageSchema = z.object({
+  subcategories: z.int(),
+  transactions: z.int(),
+  schedules: z.int(),
 });
+export type CategoryUsage = z.infer<typeof categoryUsageSchema>;
+
+export const categoryEndpoints = {
+  ...collectionEndpoints("/categories", "category", {
+    entity: categorySchema,
+    draft: categoryDraftSchema,
+    changes: categoryChangesSchema,
+  }),
+  usage: endpoint({
+    method: "get",
+    path: "/categories/:id/usage",
+    summary: "Count what depends on a category",
+    reply: categoryUsageSchema,
+  }),
+};

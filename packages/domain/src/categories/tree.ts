@@ -33,3 +33,11 @@ export function pathTo<Node extends TreeNode>(
   const node = id === null ? undefined : byId.get(id);
   return node ? [...pathTo(node.parentId, byId), node] : [];
 }
+
+/** 0 for a category with no subcategories. */
+export function levelsBelow(id: string, all: readonly TreeNode[]): number {
+  const children = childrenByParent(all);
+  const below = (parentId: string): number =>
+    (children.get(parentId) ?? []).reduce((most, child) => Math.max(most, 1 + below(child.id)), 0);
+  return below(id);
+}

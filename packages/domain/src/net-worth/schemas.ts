@@ -1,8 +1,8 @@
 import { z } from "zod";
 import { accountSchema } from "../accounts/schemas.ts";
 import { endpoint } from "../api/endpoint.ts";
-import { currencyField, dateField, dateValue, decimalValue, instantField } from "../api/fields.ts";
-import { groupingSchema } from "../dates/periods.ts";
+import { currencyField, dateValue, decimalValue, instantField } from "../api/fields.ts";
+import { periodQuerySchema } from "../dates/periods.ts";
 
 const figure = decimalValue;
 /** Null where there is no rate. */
@@ -56,17 +56,7 @@ const historySchema = z.object({
 });
 export type NetWorthHistory = z.infer<typeof historySchema>;
 
-const historyQuerySchema = z
-  .object({
-    from: dateField.optional(),
-    to: dateField.optional(),
-    group: groupingSchema.default("day"),
-  })
-  .refine(({ from, to }) => !from || !to || from <= to, {
-    path: ["to"],
-    error: "The range ends before it begins.",
-  });
-export type HistoryQuery = z.infer<typeof historyQuerySchema>;
+export type HistoryQuery = z.infer<typeof periodQuerySchema>;
 
 export const netWorthEndpoints = {
   today: endpoint({
@@ -79,7 +69,7 @@ export const netWorthEndpoints = {
     method: "get",
     path: "/snapshots",
     summary: "The total over a range, each day at its own rates",
-    query: historyQuerySchema,
+    query: periodQuerySchema,
     reply: historySchema,
   }),
 };

@@ -26,3 +26,8 @@ export function valueEntry(
     ? convert(amount.times(customRate), quote, primary, rates)
     : convert(amount.div(customRate), base, primary, rates);
 }
+
+/** Besides the primary, the currencies whose rates `valueEntry` may ask for. */
+export function currenciesToValue(entry: Omit<RatedAmount, "amount">, currency: string): string[] {
+  return [currency, entry.customRateBase, entry.customRateQuote].filter((code) => code !== null);
+}

@@ -10,6 +10,7 @@ import { laterOf } from "@homesum/domain/dates/plain-date.ts";
 import { refusePastLimit } from "@homesum/domain/plan/limits.ts";
 import { and, eq, sql } from "drizzle-orm";
 import type { Scope } from "../../scope.ts";
+import { pruneChartFilters } from "../charts/charts.ts";
 import { pauseSchedulesOf } from "../schedules/pausing.ts";
 import { detachTransfers } from "../transactions/deletion.ts";
 import { listAccounts, readAccount } from "./balances.ts";
@@ -61,6 +62,7 @@ export async function updateAccount(
 export async function deleteAccount(scope: Scope, id: string): Promise<void> {
   await detachTransfers(scope, await readAccount(scope, id));
   await scope.db.delete(accounts).where(ownRow(accounts, scope.userId, id));
+  await pruneChartFilters(scope);
 }
 
 export async function reorderAccounts(scope: Scope, first: readonly string[]): Promise<void> {

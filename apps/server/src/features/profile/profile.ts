@@ -3,6 +3,7 @@ import { type ProfileRow, profiles } from "@homesum/database/tables/profiles.ts"
 import type { Profile, ProfileChanges } from "@homesum/domain/profile/schemas.ts";
 import { eq } from "drizzle-orm";
 import type { Scope } from "../../scope.ts";
+import { addStarterCategories } from "../categories/starters.ts";
 import { planOf } from "../plan/plan-status.ts";
 
 export function presentProfile(row: ProfileRow, now: Date): Profile {
@@ -28,6 +29,7 @@ export async function findOrCreateProfile(
     .values({ email, createdAt: now })
     .onConflictDoNothing()
     .returning();
+  if (created) await addStarterCategories(db, created.id);
   return created ?? onlyRow(await db.select().from(profiles).where(eq(profiles.email, email)));
 }
 

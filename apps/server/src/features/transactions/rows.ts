@@ -4,7 +4,7 @@ import { figureIn } from "@homesum/domain/rates/conversion.ts";
 import { foldForSearch } from "@homesum/domain/text/fold.ts";
 import { accountOf, type EntryContext } from "@homesum/domain/transactions/rules.ts";
 import type { Transaction } from "@homesum/domain/transactions/schemas.ts";
-import { valueEntry } from "@homesum/domain/transactions/value.ts";
+import { currenciesToValue, valueEntry } from "@homesum/domain/transactions/value.ts";
 import type { Scope } from "../../scope.ts";
 import { loadRateBook } from "../rates/stored-rates.ts";
 
@@ -49,11 +49,7 @@ export async function presentTransactions(
   const currencyOf = (row: StoredTransaction): string => accountOf(row.accountId, context).currency;
   const book = await loadRateBook(
     scope,
-    rows.flatMap((row) => [
-      currencyOf(row),
-      row.customRateBase ?? primary,
-      row.customRateQuote ?? primary,
-    ]),
+    rows.flatMap((row) => currenciesToValue(row, currencyOf(row))),
   );
   return rows.map((row) => {
     const { sequence, foldedNote, statedBalance, occurrence, ...shown } = row;
