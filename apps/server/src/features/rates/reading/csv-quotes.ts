@@ -1,0 +1,101 @@
+import { CODE_PATTERN } from "@homesum/domain/currencies/catalogue.ts";
+import type { PlainDate } from "@homesum/domain/dates/plain-date.ts";
+import { CsvError, parse } from "csv-parse/sync";
+import { type CsvLayout, findLayout } from "./csv-layout.ts";
+import { addQuote, newQuoteSheet, type QuoteSheet } from "./quote-sheet.ts";
+import { noteSkipped } from "./skipped.ts";
+import { UnreadableRates } from "./unreadable.ts";
+import { readDates } from "./written-dates.ts";
+import { decimalMarkShownBy, readFigure } from "./written-numbers.ts";
+
+type Row = { cells: string[]; dateText: string; line: number };
+
+export function readCsvQuotes(fileText: string): QuoteSheet {
+  const text = fileText.replace(/\r\n?/g, "\n");
+  const layout = findLayout(text);
+  const { dates, decimalMark } = learnSpelling(text, layout);
+  const sheet = newQuoteSheet();
+
+  eachRow(text, layout, (row) => {
+    if (isRemark(row)) return noteSkipped(sheet.skipped, "with text and no rates");
+    const { cells, line } = row;
+    const base = cells[layout.baseColumn]?.toUpperCase();
+    sheet.base ||= base;
+    if (base && base !== sheet.base) {
+      throw new UnreadableRates("Give every row the same base.", { line, value: base });
+    }
+    // Banks mean by it so many of the code, and feeds so many of the base.
+    const units = cells[layout.unitsColumn];
+    if (units && !/^1([.,]0{1,2})?$/.test(units)) {
+      throw new UnreadableRates("Give each rate for 1 unit of the base.", { line, value: units });
+    }
+    const date = dates.get(row.dateText) as PlainDate;
+    for (const { code, text } of layout.quotesIn(cells)) {
+      const figure = CODE_PATTERN.test(code) ? readFigure(text, decimalMark, line) : "";
+      addQuote(sheet, { date, code, figure, line });
+    }
+  });
+  return sheet;
+}
+
+/** A first pass, since any row may be the one that shows how the file writes dates or numbers. */
+function learnSpelling(
+  text: string,
+  layout: CsvLayout,
+): { dates: Map<string, PlainDate>; decimalMark: string | undefined } {
+  const dateLines = new Map<string, number>();
+  const marks = new Set<string>();
+  let hasComma = false;
+
+  eachRow(text, layout, (row) => {
+    if (isRemark(row)) return;
+    if (!dateLines.has(row.dateText)) dateLines.set(row.dateText, row.line);
+    const extra = row.cells.slice(layout.names.length).find(Boolean);
+    if (extra) {
+      const problem = "This cell has no column. Put quotes around a number that holds a comma.";
+      throw new UnreadableRates(problem, { line: row.line, value: extra });
+    }
+    for (const quote of layout.quotesIn(row.cells)) {
+      if (!CODE_PATTERN.test(quote.code)) continue;
+      const mark = decimalMarkShownBy(quote.text);
+      if (mark) marks.add(mark);
+      hasComma ||= quote.text.includes(",");
+    }
+  });
+
+  // Where commas part the cells, a point is a decimal point.
+  if (marks.size === 0 && layout.delimiter === "," && !hasComma) marks.add(".");
+  return { dates: readDates(dateLines), decimalMark: marks.size === 1 ? [...marks][0] : undefined };
+}
+
+/** Keeps no row, so that memory follows the rates and not the cells. */
+function eachRow(text: string, layout: CsvLayout, visit: (row: Row) => void): void {
+  const { delimiter, headerLine, names, dateColumn } = layout;
+  try {
+    parse(text.slice(layout.bodyStart), {
+      delimiter,
+      trim: true,
+      relax_quotes: true,
+      relax_column_count: true,
+      skip_empty_lines: true,
+      skip_records_with_empty_values: true,
+      on_record(record, { lines }) {
+        const cells = record.map((cell) => cell.trim());
+        const repeatsHeader = names.every((name, column) => cells[column]?.toUpperCase() === name);
+        if (!repeatsHeader)
+          visit({ cells, dateText: cells[dateColumn] ?? "", line: headerLine + lines });
+        return null;
+      },
+    });
+  } catch (error) {
+    if (!(error instanceof CsvError)) throw error;
+    const line = headerLine + Number(error.lines);
+    throw new UnreadableRates("A quotation mark on or above this line is out of place.", { line });
+  }
+}
+
+/** A footer or a comment, such as "Source: ECB". */
+function isRemark({ cells }: Row): boolean {
+  const [first = "", second] = cells.filter(Boolean);
+  return first.startsWith("#") || (!second && !/^\d/.test(first));
+}
