@@ -1,9 +1,15 @@
 import { closeDatabase, openDatabase } from "@homesum/database/connection.ts";
 import { applyMigrations } from "@homesum/database/migrate.ts";
 import { startServer } from "./server.ts";
+import { connectIdentityProviders } from "./services/identity-providers.ts";
 import { newLogger, rootCause } from "./services/log.ts";
 import { smtpMailer } from "./services/mail.ts";
 import { productionSettingsSchema, readSettings, SettingsError } from "./settings.ts";
+
+const PROVIDER_ADDRESSES = {
+  appleAuth: "https://appleid.apple.com/auth",
+  googleKeys: "https://www.googleapis.com/oauth2/v3/certs",
+};
 
 try {
   const settings = readSettings(productionSettingsSchema, process.env);
@@ -12,11 +18,18 @@ try {
   });
   const db = openDatabase(settings.DATABASE_URL);
   const log = newLogger();
-  const mailer = smtpMailer(settings.SMTP_URL, settings.MAIL_FROM);
-  const server = await startServer(settings, { db, log, mailer, clock: () => new Date() });
+  const server = await startServer(settings, {
+    db,
+    log,
+    clock: () => new Date(),
+    mailer: smtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
+    identityProviders: connectIdentityProviders(settings, PROVIDER_ADDRESSES),
+  });
+  // Not `once`: npm passes on a signal that its whole process group got, so it can come twice.
+  const signal = new Promise((resolve) => process.on("SIGTERM", resolve).on("SIGINT", resolve));
   log.info({ url: server.url }, "listening");
 
-  await new Promise((resolve) => process.once("SIGTERM", resolve).once("SIGINT", resolve));
+  log.info({ signal: await signal }, "stopping");
   await server.stop();
   await closeDatabase(db);
 } catch (error) {

@@ -1,8 +1,10 @@
 import type { Database } from "@homesum/database/connection.ts";
 import type { Logger } from "pino";
 import { newRateCache, type RateCache } from "./features/rates/rate-cache.ts";
+import type { IdentityProviders } from "./services/identity-providers.ts";
 import type { Mailer } from "./services/mail.ts";
 import type { PushSender } from "./services/push.ts";
+import type { ReceiptVerifier } from "./services/receipts.ts";
 import type { Settings } from "./settings.ts";
 
 /** All that reaches outside the process. An entry point hands in real ones, or stand-ins. */
@@ -13,6 +15,9 @@ export type Services = {
   mailer: Mailer;
   /** Without one, no alerts go out. */
   pushSender?: PushSender;
+  identityProviders?: IdentityProviders;
+  /** Without one, every receipt is refused. */
+  receiptVerifier?: ReceiptVerifier;
 };
 
 /** What routes and jobs work with. */

@@ -10,7 +10,10 @@ export type RunningServer = { url: string; runtime: Runtime; stop: () => Promise
 export async function startServer(settings: Settings, services: Services): Promise<RunningServer> {
   const runtime = newRuntime(settings, services);
   const queue = await startJobQueue(runtime, jobs);
-  const http = await listen(runtime);
+  const http = await listen(runtime).catch(async (error: Error) => {
+    await queue.stop();
+    throw error;
+  });
   async function stop(): Promise<void> {
     await Promise.all([http.stop(), queue.stop()]);
   }

@@ -1,50 +1,55 @@
 import type { Endpoint } from "@homesum/domain/api/endpoint.ts";
 import { parseRequest } from "@homesum/domain/api/parse-request.ts";
-import { invalid, Refusal } from "@homesum/domain/api/refusal.ts";
+import { invalid } from "@homesum/domain/api/refusal.ts";
 import { getConnInfo } from "@hono/node-server/conninfo";
 import type { Context, Handler } from "hono";
-import { RateLimiterMemory } from "rate-limiter-flexible";
 import { profileOfSession } from "../features/sign-in/sessions.ts";
 import type { Runtime } from "../runtime.ts";
 import { scopeOf, writeAs } from "../scope.ts";
+import { requestCounter } from "./rate-limit.ts";
 import type { Caller, Route } from "./route.ts";
 
-/** For each user, on each server process. */
-const REQUEST_LIMIT = { points: 2000, duration: 10 };
+const REQUEST_LIMIT = { requests: 2000, seconds: 10 };
 
 /** Turns routes into Hono handlers: the session first, then the input, then the feature's work. */
 export function dispatcher(runtime: Runtime): (route: Route) => Handler {
-  const limiter = new RateLimiterMemory(REQUEST_LIMIT);
+  const countRequest = requestCounter(REQUEST_LIMIT);
 
-  async function answer(route: Route, context: Context): Promise<unknown> {
-    const caller = callerOf(runtime, context);
-    if (route.access === "open")
-      return route.handle(caller, await readRequest(route.endpoint, context));
-
-    const profile = await profileOfSession(runtime, caller.token);
-    await limiter.consume(profile.id).catch(() => {
-      context.header("Retry-After", String(REQUEST_LIMIT.duration));
-      throw new Refusal(429, "rate_limited", "Too many requests. Try again in a few seconds.");
-    });
-    const request = await readRequest(route.endpoint, context);
-    if (route.endpoint.method === "get")
-      return route.handle(scopeOf(runtime, profile), request, caller);
-    return writeAs(runtime, profile.id, (scope) => route.handle(scope, request, caller));
+  function answerer(route: Route): (context: Context, caller: Caller) => Promise<unknown> {
+    if (route.access === "open") {
+      return async (context, caller) => {
+        // The one open GET is the health check, which must answer however often it is asked.
+        if (route.endpoint.method !== "get") await countRequest(context, caller.clientAddress);
+        return route.handle(caller, await readRequest(route.endpoint, context));
+      };
+    }
+    const countOnRoute = route.limit && requestCounter(route.limit);
+    return async (context, caller) => {
+      const profile = await profileOfSession(runtime, caller.token);
+      await countRequest(context, profile.id);
+      const request = await readRequest(route.endpoint, context);
+      await countOnRoute?.(context, profile.id);
+      if (!route.locks) return route.handle(scopeOf(runtime, profile), request, caller);
+      return writeAs(runtime, profile.id, (scope) => route.handle(scope, request, caller));
+    };
   }
 
-  return (route) => async (context) => {
-    const reply = await answer(route, context);
-    if (reply instanceof Response) return reply;
-    if (!route.endpoint.reply) return context.body(null, 204);
-    return context.json(reply, route.endpoint.creates ? 201 : 200);
+  return (route) => {
+    const answer = answerer(route);
+    return async (context) => {
+      const reply = await answer(context, callerOf(runtime, context));
+      if (reply instanceof Response) return reply;
+      if (!route.endpoint.reply) return context.body(null, 204);
+      return context.json(reply, route.endpoint.creates ? 201 : 200);
+    };
   };
 }
 
 async function readRequest(endpoint: Endpoint, { req }: Context): Promise<never> {
   const body =
     endpoint.body &&
-    (await req.json().catch((error: Error) => {
-      throw error instanceof SyntaxError ? invalid({ body: "This is not valid JSON." }) : error;
+    (await req.json().catch(() => {
+      throw invalid({ body: "This is not valid JSON." });
     }));
   return parseRequest(endpoint, { id: req.param("id"), query: req.query(), body }) as never;
 }

@@ -1,3 +1,4 @@
+import type { Endpoint } from "@homesum/domain/api/endpoint.ts";
 import { idField } from "@homesum/domain/api/fields.ts";
 import { errorReplySchema } from "@homesum/domain/api/refusal.ts";
 import { OpenAPIHono, type RouteConfig } from "@hono/zod-openapi";
@@ -17,11 +18,7 @@ export function describeRoutes(routes: readonly Route[]): object {
 }
 
 function describeRoute({ endpoint, access }: Route): RouteConfig {
-  const { method, path, summary, query, body, reply, creates } = endpoint;
-  const json = (schema: z.ZodType) => ({ content: { "application/json": { schema } } });
-  const success: RouteConfig["responses"] = reply
-    ? { [creates ? 201 : 200]: { description: "Done", ...json(reply) } }
-    : { 204: { description: "Done" } };
+  const { method, path, summary, query, body } = endpoint;
   return {
     method,
     path: path.replace(":id", "{id}"),
@@ -32,6 +29,20 @@ function describeRoute({ endpoint, access }: Route): RouteConfig {
       query,
       body: body && { required: true, ...json(body) },
     },
-    responses: { ...success, default: { description: "Refused", ...json(errorReplySchema) } },
+    responses: {
+      ...describeSuccess(endpoint),
+      default: { description: "Refused", ...json(errorReplySchema) },
+    },
   };
+}
+
+function describeSuccess({ reply, creates, fileTypes }: Endpoint): RouteConfig["responses"] {
+  if (reply) return { [creates ? 201 : 200]: { description: "Done", ...json(reply) } };
+  if (!fileTypes) return { 204: { description: "Done" } };
+  const content = Object.fromEntries(fileTypes.map((type) => [type, { schema: {} }]));
+  return { 200: { description: "A file", content } };
+}
+
+function json(schema: z.ZodType): { content: { "application/json": { schema: z.ZodType } } } {
+  return { content: { "application/json": { schema } } };
 }

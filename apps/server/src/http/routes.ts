@@ -1,5 +1,6 @@
 import { accountRoutes } from "../features/accounts/routes.ts";
 import { alertRoutes } from "../features/alerts/routes.ts";
+import { billingRoutes } from "../features/billing/routes.ts";
 import { catchUpRoutes } from "../features/catch-up/routes.ts";
 import { categoryRoutes } from "../features/categories/routes.ts";
 import { chartRoutes } from "../features/charts/routes.ts";
@@ -21,6 +22,7 @@ export const routes: readonly Route[] = [
   healthRoute,
   ...signInRoutes,
   ...profileRoutes,
+  ...billingRoutes,
   ...suggestionRoutes,
   ...accountRoutes,
   ...transactionRoutes,

@@ -17,6 +17,6 @@ function withoutValues(error: Error): object {
     type: cause.name,
     code: cause.code,
     constraint: cause.constraint_name,
-    stack: error.stack?.replace(error.message, ""),
+    stack: error.stack?.replace(error.message, "").match(/(?<=^ {4}at ).*/gm),
   };
 }

@@ -1,9 +1,10 @@
+import { unescape as percentDecode } from "node:querystring";
 import { createTransport } from "nodemailer";
 
 export type Mail = { to: string; subject: string; text: string };
 export type Mailer = { send: (mail: Mail) => Promise<void> };
 
-const LOOPBACK = /^(localhost|127(\.\d+){3}|\[::1\])$/;
+const LOOPBACK = /^(localhost|127(\.\d+){3}|\[::1\])$/i;
 const TIMEOUT_MS = 10_000;
 
 export function smtpMailer(address: string, from: string): Mailer {
@@ -17,7 +18,7 @@ export function smtpMailer(address: string, from: string): Mailer {
     // A relay on this machine offers TLS with a certificate that nobody vouches for.
     ignoreTLS: isLoopback,
     auth: url.username
-      ? { user: decodeURIComponent(url.username), pass: decodeURIComponent(url.password) }
+      ? { user: percentDecode(url.username), pass: percentDecode(url.password) }
       : undefined,
     connectionTimeout: TIMEOUT_MS,
     greetingTimeout: TIMEOUT_MS,

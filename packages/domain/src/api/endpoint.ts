@@ -8,8 +8,10 @@ export type Endpoint = {
   summary: string;
   query?: z.ZodObject;
   body?: z.ZodType;
-  /** Without one, the route answers 204. */
+  /** Without one or `fileTypes`, the route answers 204. */
   reply?: z.ZodType;
+  /** The media types of the file that it answers with. */
+  fileTypes?: readonly string[];
   /** Answers 201 in place of 200. */
   creates?: boolean;
 };

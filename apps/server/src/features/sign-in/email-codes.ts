@@ -1,5 +1,5 @@
 import { createHmac, randomInt } from "node:crypto";
-import type { Queryable } from "@homesum/database/connection.ts";
+import { onlyRow, type Queryable } from "@homesum/database/connection.ts";
 import { signInCodes } from "@homesum/database/tables/sign-in.ts";
 import { Refusal } from "@homesum/domain/api/refusal.ts";
 import type { Session } from "@homesum/domain/sign-in/schemas.ts";
@@ -25,7 +25,7 @@ export async function sendCode(
   const emailHash = keyedHash(runtime, email);
   const clientHash = keyedHash(runtime, clientAddress);
 
-  await runtime.db.transaction(async (db) => {
+  const { id } = await runtime.db.transaction(async (db) => {
     await takeTurn(db, clientHash);
     await takeTurn(db, emailHash);
     const lately = gt(signInCodes.createdAt, minutesBefore(now, HOUR_MINUTES));
@@ -42,29 +42,52 @@ export async function sendCode(
       );
     }
     const codeHash = keyedHash(runtime, `${code} ${email}`);
-    await db.insert(signInCodes).values({ emailHash, clientHash, codeHash, createdAt: now });
+    const row = { emailHash, clientHash, codeHash, createdAt: now };
+    return onlyRow(await db.insert(signInCodes).values(row).returning());
   });
 
   const text = `Your Homesum code is ${code}.\n\nIt works once, for ${CODE_MINUTES} minutes. If you did not ask for it, ignore this email.\n`;
   await runtime.mailer
     .send({ to: email, subject: "Your Homesum sign-in code", text })
-    .catch((err: Error) => {
+    .catch(async (err: Error) => {
       runtime.log.error({ err }, "mail failed");
+      await withdrawCode(runtime, emailHash, id);
       throw new Refusal(503, "mail_failed", "The email could not be sent. Try again in a moment.");
     });
 }
 
-export async function signInWithCode(
+/**
+ * A code that never went out neither replaces the address's last one nor uses up its allowance.
+ * It still counts against the client, and a guess at it against the address.
+ */
+function withdrawCode({ db }: Runtime, emailHash: string, id: number): Promise<void> {
+  return db.transaction(async (db) => {
+    await takeTurn(db, emailHash);
+    await db
+      .update(signInCodes)
+      .set({ emailHash: "" })
+      .where(and(eq(signInCodes.id, id), eq(signInCodes.wrongTries, 0)));
+  });
+}
+
+export function signInWithCode(runtime: Runtime, email: string, code: string): Promise<Session> {
+  const now = runtime.clock();
+  return withSpentCode(runtime, email, code, async (db) =>
+    startSession(db, await findOrCreateProfile(db, email, now), now),
+  );
+}
+
+/** Runs `signIn` in the transaction that uses up the code, or refuses a wrong one. */
+export async function withSpentCode(
   runtime: Runtime,
   email: string,
   code: string,
+  signIn: (db: Queryable) => Promise<Session>,
 ): Promise<Session> {
-  const now = runtime.clock();
   // A wrong try must be committed, so it is refused only after the transaction.
-  const session = await runtime.db.transaction(async (db) => {
-    if (!(await spendCode(runtime, db, email, code))) return null;
-    return startSession(db, await findOrCreateProfile(db, email, now), now);
-  });
+  const session = await runtime.db.transaction(async (db) =>
+    (await spendCode(runtime, db, email, code)) ? signIn(db) : null,
+  );
   if (session) return session;
   const message =
     "That code is wrong or has expired. Check the latest email, or ask for a new code.";
