@@ -4,6 +4,7 @@ import { billingRoutes } from "../features/billing/routes.ts";
 import { catchUpRoutes } from "../features/catch-up/routes.ts";
 import { categoryRoutes } from "../features/categories/routes.ts";
 import { chartRoutes } from "../features/charts/routes.ts";
+import { exportRoutes } from "../features/export/routes.ts";
 import { goalRoutes } from "../features/goals/routes.ts";
 import { netWorthRoutes } from "../features/net-worth/routes.ts";
 import { profileRoutes } from "../features/profile/routes.ts";
@@ -23,6 +24,7 @@ export const routes: readonly Route[] = [
   ...signInRoutes,
   ...profileRoutes,
   ...billingRoutes,
+  ...exportRoutes,
   ...suggestionRoutes,
   ...accountRoutes,
   ...transactionRoutes,

@@ -1,0 +1,30 @@
+import { buffer } from "node:stream/consumers";
+import { pipeline } from "node:stream/promises";
+import { ReadableStream } from "node:stream/web";
+import { createGunzip, createGzip } from "node:zlib";
+import { EXPORT_MEDIA_TYPES, type ExportFormat } from "@homesum/domain/export/schemas.ts";
+import pLimit from "p-limit";
+import type { Scope } from "../../scope.ts";
+import { writeCsv } from "./csv.ts";
+import { writeJson } from "./json.ts";
+
+const WRITERS = { json: writeJson, csv: writeCsv };
+
+/** Leaves the rest of the connection pool to other requests. */
+const inTurn = pLimit(2);
+
+/** The file waits in memory, compressed, so that a slow download holds no database connection. */
+export async function downloadExport(scope: Scope, format: ExportFormat): Promise<Response> {
+  const compressed = await inTurn(() =>
+    scope.db.transaction(
+      (db) => pipeline(WRITERS[format]({ ...scope, db }), createGzip({ level: 3 }), buffer),
+      { isolationLevel: "repeatable read", accessMode: "read only" },
+    ),
+  );
+  return new Response(ReadableStream.from(createGunzip().end(compressed)), {
+    headers: {
+      "Content-Type": `${EXPORT_MEDIA_TYPES[format]}; charset=utf-8`,
+      "Content-Disposition": `attachment; filename="homesum-${scope.today}.${format}"`,
+    },
+  });
+}

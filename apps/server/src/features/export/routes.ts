@@ -1,0 +1,9 @@
+import { exportEndpoints } from "@homesum/domain/export/schemas.ts";
+import { userRoute } from "../../http/route.ts";
+import { downloadExport } from "./download.ts";
+
+export const exportRoutes = [
+  userRoute(exportEndpoints.download, (scope, { query }) => downloadExport(scope, query.format), {
+    limit: { requests: 10, seconds: 60 },
+  }),
+];
