@@ -1,12 +1,10 @@
 import type { CategoryKind } from "../categories/schemas.ts";
 import { type Grouping, periodOf } from "../dates/periods.ts";
 import type { PlainDate } from "../dates/plain-date.ts";
-import { type DecimalText, type Exact, ONE, toText } from "../money/decimal.ts";
+import type { DecimalText, Exact } from "../money/decimal.ts";
 import type { RateBook } from "../rates/rate-book.ts";
-import { type RatedAmount, valueEntry } from "../transactions/value.ts";
 import { addTo } from "./sums.ts";
-
-type Pricing = Omit<RatedAmount, "amount"> & { currency: string };
+import { openUnitWorths, type Pricing } from "./unit-worth.ts";
 
 /** Income or expenses that differ only in date and amount. A day's amounts may come summed. */
 export type EntrySeries = Pricing & {
@@ -19,8 +17,6 @@ export type EntrySeries = Pricing & {
 type Sums = { byPeriod: Map<string, Exact>; byCategory: Map<string | null, Exact> };
 
 type Tally = Record<CategoryKind, Sums> & { dates: Set<PlainDate>; unpriced: Set<string> };
-
-const ONE_UNIT = toText(ONE);
 
 export function tallySeries(
   all: readonly EntrySeries[],
@@ -35,32 +31,19 @@ export function tallySeries(
     dates: new Set(),
     unpriced: new Set(),
   };
-  // Series with one pricing share what a unit is worth on each day, which saves most conversions.
-  const unitsByPricing = new Map<string, Map<PlainDate, Exact | null>>();
+  const unitWorthFor = openUnitWorths(book, primary);
 
-  for (const {
-    kind,
-    categoryId,
-    amounts,
-    currency,
-    customRate,
-    customRateBase,
-    customRateQuote,
-  } of all) {
-    const oneUnit = { amount: ONE_UNIT, customRate, customRateBase, customRateQuote };
-    const pricing = [currency, customRate, customRateBase, customRateQuote].join();
-    const units = unitsByPricing.get(pricing) ?? new Map<PlainDate, Exact | null>();
-    unitsByPricing.set(pricing, units);
-
-    for (const [date, amount] of amounts) {
-      if (!units.has(date)) units.set(date, valueEntry(oneUnit, currency, primary, book(date)));
-      const worth = units.get(date)?.times(amount);
+  for (const series of all) {
+    const { byPeriod, byCategory } = tally[series.kind];
+    const unitWorthOn = unitWorthFor(series);
+    for (const [date, amount] of series.amounts) {
+      const worth = unitWorthOn(date)?.times(amount);
       tally.dates.add(date);
       if (worth) {
-        addTo(tally[kind].byPeriod, periodOf(date, grouping), worth);
-        addTo(tally[kind].byCategory, categoryId, worth);
+        addTo(byPeriod, periodOf(date, grouping), worth);
+        addTo(byCategory, series.categoryId, worth);
       } else {
-        tally.unpriced.add(currency);
+        tally.unpriced.add(series.currency);
       }
     }
   }

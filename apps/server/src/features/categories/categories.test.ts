@@ -86,10 +86,8 @@ test("deleting takes the descendants, and leaves their transactions and schedule
   const [top, middle, bottom] = await addChain(3);
   const account = await user.addAccount("EUR", "10");
   const spent = await user.add("expense", account, "4", TODAY, { categoryId: bottom.id });
-  await server.sql`
-    insert into schedules (user_id, type, account_id, amount, category_id, note, frequency, start_date, next_date, status, is_subscription)
-    select user_id, type, account_id, amount, category_id, note, 'monthly', date, date, 'active', false
-    from transactions where id = ${spent.id}`;
+  const template = { type: "expense", accountId: account.id, amount: "1", categoryId: bottom.id };
+  const { id } = await user.post("/schedules", { template, frequency: "daily", startDate: TODAY });
   expect(await user.get(`/categories/${middle.id}/usage`)).toEqual({
     subcategories: 1,
     transactions: 1,
@@ -101,9 +99,7 @@ test("deleting takes the descendants, and leaves their transactions and schedule
     top,
   ]);
   expect(await user.get(`/transactions/${spent.id}`)).toEqual({ ...spent, categoryId: null });
-  expect(await server.sql`select category_id from schedules where user_id = ${user.id}`).toEqual([
-    { category_id: null },
-  ]);
+  expect((await user.get(`/schedules/${id}`)).template.categoryId).toBeNull();
   expect((await user.get(`/accounts/${account.id}`)).balance).toBe("6");
 });
 

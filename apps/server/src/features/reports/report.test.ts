@@ -55,6 +55,15 @@ test("every subtotal converts before it adds", async () => {
   });
 });
 
+test.each([
+  ["260000", "9.01"],
+  ["52000000000000260000", "1801000000000009.01"],
+])("%s VND ends on exactly half a cent, and rounds up to %s", async (amount, expense) => {
+  await server.setRates(TODAY, { EUR: "0.9005", VND: "26000" });
+  await user.add("expense", await user.addAccount("VND"), amount, TODAY);
+  expect((await report()).expense).toBe(expense);
+});
+
 test("thirds of a euro add up at every level", async () => {
   await server.setRates("2027-01-01", { EUR: "1", PLN: "3" });
   const zloty = await user.addAccount("PLN");

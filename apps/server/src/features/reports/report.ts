@@ -49,7 +49,8 @@ function conditionOf(selection: Selection, tree: readonly Category[]): SQL | und
 function readSeries({ db, userId }: Scope, selected: SQL | undefined): Promise<EntrySeries[]> {
   const { type, date, categoryId, customRate, customRateBase, customRateQuote } = transactions;
   const { currency } = accounts;
-  const alike = { type, currency, categoryId, customRate, customRateBase, customRateQuote, date };
+  // The category leads because PostgreSQL sorts in this order, and ids compare faster than text.
+  const alike = { categoryId, currency, type, customRate, customRateBase, customRateQuote, date };
   const days = db
     .select({ ...alike, amount: sql`sum(${transactions.amount})::text`.as("amount") })
     .from(transactions)
@@ -59,9 +60,9 @@ function readSeries({ db, userId }: Scope, selected: SQL | undefined): Promise<E
     .as("days");
 
   const shared = {
-    kind: sql<CategoryKind>`${days.type}`,
-    currency: days.currency,
     categoryId: days.categoryId,
+    currency: days.currency,
+    kind: sql<CategoryKind>`${days.type}`,
     customRate: days.customRate,
     customRateBase: days.customRateBase,
     customRateQuote: days.customRateQuote,
