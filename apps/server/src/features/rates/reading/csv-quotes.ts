@@ -1,14 +1,17 @@
-import { CODE_PATTERN } from "@homesum/domain/currencies/catalogue.ts";
+import { CODE_PATTERN, isCatalogued } from "@homesum/domain/currencies/catalogue.ts";
 import type { PlainDate } from "@homesum/domain/dates/plain-date.ts";
 import { CsvError, parse } from "csv-parse/sync";
 import { type CsvLayout, findLayout } from "./csv-layout.ts";
-import { addQuote, newQuoteSheet, type QuoteSheet } from "./quote-sheet.ts";
+import { addQuote, NO_FIGURE, newQuoteSheet, type QuoteSheet, tooMany } from "./quote-sheet.ts";
 import { noteSkipped } from "./skipped.ts";
 import { UnreadableRates } from "./unreadable.ts";
 import { readDates } from "./written-dates.ts";
 import { decimalMarkShownBy, readFigure } from "./written-numbers.ts";
 
 type Row = { cells: string[]; dateText: string; line: number };
+
+/** Counted by the header's width, since short rows under a vast header cost as much as full ones. */
+const MOST_CELLS = 5_000_000;
 
 export function readCsvQuotes(fileText: string): QuoteSheet {
   const text = fileText.replace(/\r\n?/g, "\n");
@@ -31,7 +34,7 @@ export function readCsvQuotes(fileText: string): QuoteSheet {
     }
     const date = dates.get(row.dateText) as PlainDate;
     for (const { code, text } of layout.quotesIn(cells)) {
-      const figure = CODE_PATTERN.test(code) ? readFigure(text, decimalMark, line) : "";
+      const figure = isMeantAsRate(code, text) ? readFigure(text, decimalMark, line) : text;
       addQuote(sheet, { date, code, figure, line });
     }
   });
@@ -46,8 +49,11 @@ function learnSpelling(
   const dateLines = new Map<string, number>();
   const marks = new Set<string>();
   let hasComma = false;
+  let cellCount = 0;
 
   eachRow(text, layout, (row) => {
+    cellCount += layout.names.length;
+    if (cellCount > MOST_CELLS) throw tooMany(MOST_CELLS, "cells");
     if (isRemark(row)) return;
     if (!dateLines.has(row.dateText)) dateLines.set(row.dateText, row.line);
     const extra = row.cells.slice(layout.names.length).find(Boolean);
@@ -56,7 +62,7 @@ function learnSpelling(
       throw new UnreadableRates(problem, { line: row.line, value: extra });
     }
     for (const quote of layout.quotesIn(row.cells)) {
-      if (!CODE_PATTERN.test(quote.code)) continue;
+      if (!isMeantAsRate(quote.code, quote.text)) continue;
       const mark = decimalMarkShownBy(quote.text);
       if (mark) marks.add(mark);
       hasComma ||= quote.text.includes(",");
@@ -92,6 +98,12 @@ function eachRow(text: string, layout: CsvLayout, visit: (row: Row) => void): vo
     const line = headerLine + Number(error.lines);
     throw new UnreadableRates("A quotation mark on or above this line is out of place.", { line });
   }
+}
+
+/** "Notes" could be a ticker, so it is the words below such a heading that give it away. */
+function isMeantAsRate(code: string, text: string): boolean {
+  if (NO_FIGURE.test(text)) return false;
+  return isCatalogued(code) || (CODE_PATTERN.test(code) && !/\p{L}{2}/u.test(text));
 }
 
 /** A footer or a comment, such as "Source: ECB". */

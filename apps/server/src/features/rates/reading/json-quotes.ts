@@ -5,7 +5,6 @@ import { z } from "zod";
 import { addQuote, faultOfFigure, newQuoteSheet, type QuoteSheet } from "./quote-sheet.ts";
 import { UnreadableRates } from "./unreadable.ts";
 import { readDate } from "./written-dates.ts";
-import { NO_FIGURE } from "./written-numbers.ts";
 
 const NOT_A_BASE = '"base" must be a currency code.';
 const NOT_AN_AMOUNT = '"amount" must be a number above zero.';
@@ -14,11 +13,11 @@ const NOT_A_TIMESTAMP = '"timestamp" must be in seconds since 1970.';
 const objectSchema = z.record(z.string(), z.unknown(), '"rates" must give a rate for each code.');
 
 const replySchema = z.object({
-  base: z.string(NOT_A_BASE).trim().toUpperCase().regex(CODE_PATTERN, NOT_A_BASE).nullish(),
+  base: z.string(NOT_A_BASE).trim().toUpperCase().regex(CODE_PATTERN, NOT_A_BASE).optional(),
   amount: z
     .string(NOT_AN_AMOUNT)
     .refine((text) => !faultOfFigure(text), NOT_AN_AMOUNT)
-    .nullish(),
+    .optional(),
   date: z.string('"date" must be a date.').nullish(),
   timestamp: z
     .string(NOT_A_TIMESTAMP)
@@ -70,6 +69,5 @@ function keyedByBase(fields: Record<string, unknown>): { base?: string; rates?: 
 }
 
 function figureOf(value: unknown): string {
-  const text = typeof value === "string" ? value.trim() : JSON.stringify(value);
-  return NO_FIGURE.test(text) ? "" : text;
+  return typeof value === "string" ? value.trim() : JSON.stringify(value);
 }

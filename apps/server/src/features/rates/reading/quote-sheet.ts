@@ -15,11 +15,11 @@ export type QuoteSheet = {
   skipped: Skipped;
 };
 
-/** `figure` is empty where the source has none. */
 type Quote = { date: PlainDate; code: string; figure: string; line?: number };
 
 const MOST_RATES = 1_000_000;
 const MOST_CODES_A_DAY = 20_000;
+export const NO_FIGURE = /^(|[-–—.]|#?n\/?a|n\.a\.|nd|nan|null|none)$/i;
 const NUMBER = /^[-+]?\d{1,100}(\.\d{1,100})?(e[-+]?\d{1,9})?$/i;
 const LARGEST_EXPONENT = 30;
 
@@ -31,7 +31,8 @@ export function addQuote(sheet: QuoteSheet, { date, code, figure, line }: Quote)
   const isCode = CODE_PATTERN.test(code);
   const fault = isCode ? faultOfFigure(figure) : "with no currency code";
   if (fault) {
-    noteSkipped(sheet.skipped, fault, isCode ? code : undefined);
+    const place = line ? `line ${line}` : undefined;
+    noteSkipped(sheet.skipped, fault, isCode ? code : place);
     return;
   }
 
@@ -50,13 +51,13 @@ export function addQuote(sheet: QuoteSheet, { date, code, figure, line }: Quote)
 }
 
 export function faultOfFigure(figure: string): string | undefined {
-  if (!figure) return "empty or N/A";
+  if (NO_FIGURE.test(figure)) return "empty or N/A";
   if (!NUMBER.test(figure)) return "not a number";
   const value = new Exact(figure);
   if (value.lte(0)) return "zero or negative";
   return Math.abs(value.e) > LARGEST_EXPONENT ? "out of range" : undefined;
 }
 
-function tooMany(limit: number, things: string): UnreadableRates {
+export function tooMany(limit: number, things: string): UnreadableRates {
   return new UnreadableRates(`There are more than ${limit.toLocaleString("en")} ${things}.`);
 }

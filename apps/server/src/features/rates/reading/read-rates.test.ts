@@ -21,6 +21,7 @@ test.each([
   ['{"amount":4,"base":"EUR","date":"2027-01-07","rates":{"USD":5,"VND":130000}}'],
   ['\ufeff {"date":"2027-01-07","eur":{"eur":1,"usd":1.25,"vnd":32500}}'],
   ["date,code,rate\n2027-01-07,EUR,0.8\n2027-01-07,VND,26000"],
+  ["Date,EUR,VND,Notes\n2027-01-07,0.8,26000,checked"],
   ["date,base,quote,rate\n2027-01-07,EUR,USD,1.25\n2027-01-07,EUR,VND,32500"],
   ["Date, USD, VND, \n7 January 2027, 1.250, 32500, \n", { base: "EUR" }],
   ["\ufeffRate;Currency;DATE\r\n0,8;eur;07.01.2027\r\n;;\r\n26.000;vnd;7.1.27\r\n"],
@@ -103,15 +104,18 @@ test.each([
   ['{"error":true,"status":429}', /error message/],
   ['{"base":"USD","rates":{"EUR":0.8}}', /no "date"/],
   ['{"timestamp":1799323200000,"rates":{"EUR":0.8}}', /in seconds/],
+  ['{"amount":null,"date":"2027-01-07","rates":{"EUR":0.8}}', /"amount"/],
   ['{"amount":0,"date":"2027-01-07","rates":{"EUR":0.8}}', /"amount"/],
   ['{"date":"2027-01-07","rates":{"EUR":0.8', /JSON is not valid at position 39/],
 ])("%j is refused with its cause", (text, message, options) => {
   expect(() => read(text, options)).toThrow(message);
 });
 
-test("too many codes and too deep a nesting are refused", () => {
+test("too many codes or cells and too deep a nesting are refused", () => {
   const usd = Object.fromEntries(Array.from({ length: 20_001 }, (_, n) => [`C${n}`, 1]));
   expect(() => read(JSON.stringify({ date: "2027-01-07", usd }))).toThrow(/more than 20,000 codes/);
+  const vast = `Date,${Object.keys(usd)}${"\n2027-01-07,1".repeat(100_000)}`;
+  expect(() => read(vast)).toThrow(/more than 5,000,000 cells/);
   expect(() => read('{"a":'.repeat(100_000))).toThrow(/JSON is not valid/);
 });
 

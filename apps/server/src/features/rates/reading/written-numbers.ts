@@ -1,8 +1,6 @@
 import { readTypedAmount } from "@homesum/domain/money/typed-amount.ts";
 import { UnreadableRates } from "./unreadable.ts";
 
-export const NO_FIGURE = /^(|[-–—.]|#?n\/?a|n\.a\.|nd|nan|null|none)$/i;
-
 const LONGEST_FIGURE = 200;
 const EITHER_MARK = /^[1-9]\d{0,2}[.,]\d{3}$/;
 const UNGROUPED = /^-?\d+([.,]\d+)?(e[-+]?\d+)?$/i;
@@ -14,9 +12,8 @@ export function decimalMarkShownBy(text: string): string | undefined {
   return last && last === before ? otherMark(last) : last;
 }
 
-/** A cell's number with a decimal point and no grouping, or "" where the cell has none. */
+/** A cell's number with a decimal point and no grouping. */
 export function readFigure(text: string, decimalMark: string | undefined, line: number): string {
-  if (NO_FIGURE.test(text)) return "";
   const place = { line, value: text };
   const isOpen = EITHER_MARK.test(text);
   if (!isOpen && UNGROUPED.test(text)) return text.replace(",", ".");
