@@ -48,6 +48,7 @@ test("three monthly charges are suggested, and Track schedules them from the nex
   expect((await user.get("/subscriptions")).items).toEqual([schedule]);
   expect(await suggested()).toEqual([]);
   await user.delete(`/schedules/${schedule.id}`);
+  server.setNow("2027-01-08");
   expect(await suggested()).toEqual([]);
 });
 
@@ -71,6 +72,7 @@ test.each(["2.99", "9.99"])(
       { amount, frequency: "monthly", nextDate: "2027-02-03" },
     ]);
     await decide(both[0], "track");
+    server.setNow("2027-01-08");
     expect(await suggested()).toEqual([both[1]]);
   },
 );
