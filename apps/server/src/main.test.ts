@@ -19,7 +19,7 @@ beforeEach(async () => {
   return () => dropDatabase(database);
 });
 
-/** The production entry on an empty database, with an SMTP server of its own. */
+/** `npm start` on an empty database, with an SMTP server of its own. */
 async function launch({ changes = () => ({}), smtpOptions } = {}) {
   const smtp = await startMailServer({ disabledCommands: ["STARTTLS"], ...smtpOptions });
   const settings = {
@@ -30,7 +30,8 @@ async function launch({ changes = () => ({}), smtpOptions } = {}) {
     MAIL_FROM: "codes@example.com",
     ...changes(smtp),
   };
-  const child = spawn(process.execPath, ["--import", "tsx", "apps/server/src/main.ts"], {
+  const child = spawn("npm", ["start", "--silent", "--no-update-notifier"], {
+    detached: true,
     env: { ...process.env, ...settings },
   });
   let output = "";
@@ -40,7 +41,7 @@ async function launch({ changes = () => ({}), smtpOptions } = {}) {
     });
   const exitCode = once(child, "close").then(([code]) => code);
   onTestFinished(async () => {
-    child.kill("SIGKILL");
+    if (child.stdout.readable) process.kill(-child.pid, "SIGKILL");
     await smtp.stop();
   });
 
@@ -74,7 +75,7 @@ test("SIGTERM lets a request under way finish, and takes no new one", async () =
 
   server.child.kill("SIGTERM");
   await server.printed('"stopping"');
-  server.child.kill("SIGTERM");
+  process.kill(-server.child.pid, "SIGTERM");
   await expect(api.get("/health")).rejects.toThrow("fetch failed");
   acceptMail();
   expect((await underWay).status).toBe(204);

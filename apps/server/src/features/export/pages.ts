@@ -2,7 +2,7 @@ import { and, eq, getTableColumns, type SQL, sql } from "drizzle-orm";
 import type { AnyPgColumn, PgTable } from "drizzle-orm/pg-core";
 import type { Scope } from "../../scope.ts";
 
-const ROWS_A_PAGE = 1000;
+const ROWS_A_PAGE = 500;
 
 export type OwnedTable = PgTable & { userId: AnyPgColumn };
 export type FieldOf<Table extends OwnedTable> = keyof Table["$inferSelect"] & string;
