@@ -16,12 +16,10 @@ export const dateField = dateValue.refine(
   "Use a date from 1970 to 2100.",
 );
 
-const NOT_A_DECIMAL = 'Use a string of digits with an optional "-" and ".", such as "14.99".';
-
 /** A figure that the server works out, which may be longer than anything entered. */
 export const decimalValue = z
-  .string(NOT_A_DECIMAL)
-  .regex(/^-?\d+(\.\d+)?$/, { error: NOT_A_DECIMAL, abort: true })
+  .string('Send a string of digits, such as "14.99".')
+  .regex(/^-?\d+(\.\d+)?$/, { error: "Enter a number, such as 14.99.", abort: true })
   .brand<"DecimalText">();
 
 /** Loses its leading and trailing zeros, so that equal amounts are equal strings. */

@@ -1,5 +1,5 @@
 import { currencies as iso } from "countries-list/currencies";
-import coins from "./coins.json";
+import coins from "./coins.json" with { type: "json" };
 
 export type Currency = {
   code: string;

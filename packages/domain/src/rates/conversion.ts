@@ -86,3 +86,8 @@ export function dearerFirst(pair: PairRate): PairRate {
   if (pair.rate.gte(1)) return pair;
   return { base: pair.quote, quote: pair.base, rate: ONE.div(pair.rate) };
 }
+
+/** Keeps a rate such as 1 USD = 0.92 EUR, and turns round one that would be mostly zeros. */
+export function readablePair(pair: PairRate): PairRate {
+  return pair.rate.gte("0.1") ? pair : dearerFirst(pair);
+}

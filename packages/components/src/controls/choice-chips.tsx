@@ -1,0 +1,28 @@
+import type { ReactNode } from "react";
+import { Row } from "../layout/flow.tsx";
+import { ActionButton } from "./action-button.tsx";
+import type { ChoiceProps } from "./choice.ts";
+
+export function ChoiceChips<Value extends string>({
+  label,
+  options,
+  labelOf,
+  value,
+  onChange,
+}: ChoiceProps<Value>): ReactNode {
+  return (
+    <Row wrap role="radiogroup" aria-label={label}>
+      {options.map((option) => (
+        <ActionButton
+          key={option}
+          compact
+          role="radio"
+          aria-checked={option === value}
+          look={option === value ? "primary" : "soft"}
+          label={labelOf(option)}
+          onPress={() => onChange(option)}
+        />
+      ))}
+    </Row>
+  );
+}

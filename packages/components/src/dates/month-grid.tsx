@@ -1,0 +1,127 @@
+import {
+  earlierOf,
+  FIRST_DATE,
+  LAST_DATE,
+  laterOf,
+  type PlainDate,
+  shiftDays,
+  shiftMonths,
+  writeDate,
+} from "@homesum/domain/dates/plain-date.ts";
+import type { DateRange } from "@homesum/domain/dates/ranges.ts";
+import { CaretDoubleLeftIcon } from "phosphor-react-native/src/icons/CaretDoubleLeft";
+import { CaretDoubleRightIcon } from "phosphor-react-native/src/icons/CaretDoubleRight";
+import { CaretLeftIcon } from "phosphor-react-native/src/icons/CaretLeft";
+import { CaretRightIcon } from "phosphor-react-native/src/icons/CaretRight";
+import { createContext, type ReactNode, useContext, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Calendar, type DateData } from "react-native-calendars";
+import { IconAction } from "../controls/icon-action.tsx";
+import { Touchable } from "../controls/touchable.tsx";
+import { Row } from "../layout/flow.tsx";
+import { Words } from "../text/words.tsx";
+import { useColors } from "../theme/colors.ts";
+import { RADIUS } from "../theme/metrics.ts";
+
+type MonthGridProps = {
+  /** One day is a range that begins and ends on it. The grid opens on its end. */
+  chosen: DateRange;
+  latest?: PlainDate;
+  onPick: (date: PlainDate) => void;
+};
+
+const A_MONDAY = "2024-01-01" as PlainDate;
+const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6].map((day) => writeDate(shiftDays(A_MONDAY, day), "EEEEEE"));
+
+/** The library redraws a day only when its own props change, so days read the choice from here. */
+const GridContext = createContext<MonthGridProps | null>(null);
+
+export function MonthGrid(props: MonthGridProps): ReactNode {
+  const { t } = useTranslation("components", { keyPrefix: "calendar" });
+  const [shown, setShown] = useState(props.chosen.to);
+  const step = (months: number): { disabled: boolean; onPress: () => void } => {
+    const target = laterOf(
+      FIRST_DATE,
+      earlierOf(shiftMonths(shown, months), props.latest ?? LAST_DATE),
+    );
+    return { disabled: target.slice(0, 7) === shown.slice(0, 7), onPress: () => setShown(target) };
+  };
+  return (
+    <View>
+      <Row gap={0}>
+        <IconAction icon={CaretDoubleLeftIcon} label={t("previousYear")} {...step(-12)} />
+        <IconAction icon={CaretLeftIcon} label={t("previousMonth")} {...step(-1)} />
+        <Words aria-live="polite" variant="heading" align="center" style={{ flex: 1 }}>
+          {writeDate(shown, "MMM yyyy")}
+        </Words>
+        <IconAction icon={CaretRightIcon} label={t("nextMonth")} {...step(1)} />
+        <IconAction icon={CaretDoubleRightIcon} label={t("nextYear")} {...step(12)} />
+      </Row>
+      <GridContext value={props}>
+        <Calendar
+          initialDate={shown}
+          firstDay={1}
+          showSixWeeks
+          customHeader={Weekdays}
+          dayComponent={Day}
+          theme={{ calendarBackground: "transparent", weekVerticalMargin: 1 }}
+          style={{ paddingLeft: 0, paddingRight: 0 }}
+        />
+      </GridContext>
+    </View>
+  );
+}
+
+function Weekdays(): ReactNode {
+  return (
+    <Row aria-hidden gap={0} style={{ paddingVertical: 8 }}>
+      {WEEKDAYS.map((name) => (
+        <Words
+          key={name}
+          variant="label"
+          tone="secondary"
+          align="center"
+          maxFontSizeMultiplier={2}
+          style={{ flex: 1 }}
+        >
+          {name}
+        </Words>
+      ))}
+    </Row>
+  );
+}
+
+function Day({ date: day, state }: { date?: DateData; state?: string }): ReactNode {
+  const colors = useColors();
+  const grid = useContext(GridContext);
+  if (!grid || !day) return null;
+  const { chosen, latest = LAST_DATE, onPick } = grid;
+  const date = day.dateString as PlainDate;
+  const isEnd = date === chosen.from || date === chosen.to;
+  const isInside = date > chosen.from && date < chosen.to;
+  const plainTone = state === "disabled" ? "secondary" : "text";
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isEnd}
+      aria-label={writeDate(date, "d MMMM yyyy")}
+      disabled={date > latest || date < FIRST_DATE}
+      onPress={() => onPick(date)}
+      style={[
+        { minWidth: 0, alignSelf: "stretch" },
+        isInside && { backgroundColor: colors.soft },
+        isEnd && { backgroundColor: colors.accent, borderRadius: RADIUS.field },
+      ]}
+    >
+      <Words
+        variant={state === "disabled" ? "body" : "strong"}
+        tone={isEnd ? "onAccent" : plainTone}
+        align="center"
+        maxFontSizeMultiplier={2}
+      >
+        {day.day}
+      </Words>
+    </Touchable>
+  );
+}

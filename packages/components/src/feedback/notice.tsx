@@ -1,0 +1,54 @@
+import { WarningIcon } from "phosphor-react-native/src/icons/Warning";
+import { WarningCircleIcon } from "phosphor-react-native/src/icons/WarningCircle";
+import type { ReactNode } from "react";
+import { Touchable } from "../controls/touchable.tsx";
+import { Row } from "../layout/flow.tsx";
+import { Glyph } from "../text/glyph.tsx";
+import { Words } from "../text/words.tsx";
+import { tint, useColors } from "../theme/colors.ts";
+import { RADIUS } from "../theme/metrics.ts";
+
+type NoticeProps = {
+  /** `caution` is for a figure that is stale or incomplete, and `failure` for what did not work. */
+  kind: "caution" | "failure";
+  action?: { label: string; onPress: () => void };
+  children: ReactNode;
+};
+
+export function Notice({ kind, action, children }: NoticeProps): ReactNode {
+  const colors = useColors();
+  const look =
+    kind === "caution"
+      ? ({
+          role: "status",
+          icon: WarningIcon,
+          mark: "caution",
+          ink: "caution",
+          fill: colors.cautionFill,
+        } as const)
+      : ({
+          role: "alert",
+          icon: WarningCircleIcon,
+          mark: "loss",
+          ink: "text",
+          fill: tint(colors.loss),
+        } as const);
+  return (
+    <Row
+      role={look.role}
+      style={{ backgroundColor: look.fill, borderRadius: RADIUS.button, paddingHorizontal: 12 }}
+    >
+      <Glyph icon={look.icon} tone={look.mark} size={20} />
+      <Words variant="caption" tone={look.ink} style={{ flex: 1, paddingVertical: 12 }}>
+        {children}
+      </Words>
+      {action && (
+        <Touchable onPress={action.onPress}>
+          <Words variant="control" tone={look.ink}>
+            {action.label}
+          </Words>
+        </Touchable>
+      )}
+    </Row>
+  );
+}

@@ -1,0 +1,56 @@
+import type { DecimalText, Exact } from "@homesum/domain/money/decimal.ts";
+import type { ReactNode } from "react";
+import { Words, type WordsProps } from "../text/words.tsx";
+import type { Tone } from "../theme/colors.ts";
+import { type FigureStyle, useFigureText } from "./figure-text.ts";
+import { HeroDigits } from "./hero-digits.tsx";
+
+const VARIANTS = {
+  small: "smallFigure",
+  row: "figure",
+  medium: "mediumFigure",
+  large: "largeFigure",
+} as const;
+const TONE_OF_SIGN: Record<string, Tone> = { "+": "accent", "−": "loss" };
+
+type FigureProps = FigureStyle &
+  Pick<WordsProps, "tone" | "align" | "testID"> & {
+    amount: Exact | DecimalText;
+    currency: string;
+    size?: keyof typeof VARIANTS | "hero";
+  };
+
+/** Draws every amount in the app. Without a `tone`, the sign that shows gives the color. */
+export function Figure({
+  amount,
+  currency,
+  size = "row",
+  tone,
+  align,
+  testID,
+  ...style
+}: FigureProps): ReactNode {
+  const write = useFigureText();
+  if (size === "hero") {
+    const digits = write.amount(amount, currency, { ...style, bare: true });
+    return (
+      <HeroDigits
+        digits={digits}
+        decimalMark={write.marks.decimal}
+        code={currency}
+        testID={testID}
+      />
+    );
+  }
+  const text = write.amount(amount, currency, style);
+  return (
+    <Words
+      variant={VARIANTS[size]}
+      tone={tone ?? TONE_OF_SIGN[text.charAt(0)]}
+      align={align}
+      testID={testID}
+    >
+      {text}
+    </Words>
+  );
+}

@@ -1,0 +1,53 @@
+import { FlashList, type FlashListProps } from "@shopify/flash-list";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { useColors } from "../theme/colors.ts";
+import { GUTTER } from "../theme/metrics.ts";
+import { Column } from "./flow.tsx";
+import { Masthead, ScreenFrame, type ScreenParts, usePullToRefresh } from "./screen-frame.tsx";
+
+type ListScreenProps<Item> = ScreenParts &
+  Pick<FlashListProps<Item>, "data" | "keyExtractor" | "getItemType" | "onEndReached"> & {
+    renderRow: (item: Item, index: number) => ReactNode;
+    /** On the panel, above the list. */
+    children?: ReactNode;
+    below?: ReactNode;
+  };
+
+const INSET = { paddingHorizontal: GUTTER };
+
+/** A `Screen` whose panel ends in a list of any length. */
+export function ListScreen<Item>({
+  bar,
+  header,
+  footer,
+  onRefresh,
+  renderRow,
+  children,
+  below,
+  ...list
+}: ListScreenProps<Item>): ReactNode {
+  return (
+    <ScreenFrame bar={bar} footer={footer}>
+      <FlashList
+        {...list}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        refreshControl={usePullToRefresh(onRefresh)}
+        contentContainerStyle={{
+          flexGrow: 1,
+          backgroundColor: useColors().page,
+          paddingBottom: 2 * GUTTER,
+        }}
+        renderItem={({ item, index }) => <View style={INSET}>{renderRow(item, index)}</View>}
+        ListHeaderComponent={
+          <>
+            <Masthead>{header}</Masthead>
+            <Column style={INSET}>{children}</Column>
+          </>
+        }
+        ListFooterComponent={<View style={INSET}>{below}</View>}
+      />
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,40 @@
+import { CaretLeftIcon } from "phosphor-react-native/src/icons/CaretLeft";
+import { XIcon } from "phosphor-react-native/src/icons/X";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { IconAction } from "../controls/icon-action.tsx";
+import { Words } from "../text/words.tsx";
+import { TOUCH_TARGET } from "../theme/metrics.ts";
+import { Row } from "./flow.tsx";
+
+type TopBarProps = {
+  title?: string;
+  leave?: "back" | "close";
+  onLeave: () => void;
+  /** Icon actions. */
+  children?: ReactNode;
+};
+
+export function TopBar({ title, leave = "back", onLeave, children }: TopBarProps): ReactNode {
+  const { t } = useTranslation("components");
+  return (
+    <Row style={{ paddingHorizontal: 8, paddingTop: 8 }}>
+      <IconAction
+        icon={leave === "back" ? CaretLeftIcon : XIcon}
+        label={t(leave)}
+        onPress={onLeave}
+      />
+      <View style={{ flex: 1 }}>
+        {title ? (
+          <Words role="heading" variant="heading" align="center">
+            {title}
+          </Words>
+        ) : null}
+      </View>
+      <Row gap={0} style={{ minWidth: TOUCH_TARGET }}>
+        {children}
+      </Row>
+    </Row>
+  );
+}
