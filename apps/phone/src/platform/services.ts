@@ -1,0 +1,24 @@
+import type { ApiAddress } from "@homesum/api-client/client.ts";
+import { createContext, useContext } from "react";
+
+/** Holds the session out of other apps' reach. */
+export type SecretStore = {
+  read: () => Promise<string | null>;
+  write: (secret: string) => Promise<void>;
+  erase: () => Promise<void>;
+};
+
+/** All that reaches outside the app. An entry point hands in real ones, or stand-ins. */
+export type PhoneServices = {
+  api: ApiAddress;
+  clock: () => Date;
+  secrets: SecretStore;
+};
+
+export const ServicesContext = createContext<PhoneServices | null>(null);
+
+export function useServices(): PhoneServices {
+  const services = useContext(ServicesContext);
+  if (!services) throw new Error("The app is started with launchApp().");
+  return services;
+}

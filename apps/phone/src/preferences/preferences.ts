@@ -1,0 +1,26 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { create } from "zustand";
+import { createJSONStorage, persist } from "zustand/middleware";
+
+export const APPEARANCES = ["system", "light", "dark"] as const;
+
+type Preferences = {
+  appearance: (typeof APPEARANCES)[number];
+  amountsHidden: boolean;
+};
+
+const DEFAULTS: Preferences = { appearance: "system", amountsHidden: false };
+
+/** What this device remembers. Change it with `usePreferences.setState`. */
+export const usePreferences = create<Preferences>()(
+  persist(() => DEFAULTS, {
+    name: "homesum.preferences",
+    storage: createJSONStorage(() => AsyncStorage),
+    skipHydration: true,
+  }),
+);
+
+export function forgetPreferences(): void {
+  usePreferences.setState(DEFAULTS);
+  usePreferences.persist.clearStorage();
+}

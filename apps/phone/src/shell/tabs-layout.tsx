@@ -1,0 +1,113 @@
+import { Touchable } from "@homesum/components/controls/touchable.tsx";
+import { outOfReach } from "@homesum/components/overlays/overlay-stack.tsx";
+import { Glyph } from "@homesum/components/text/glyph.tsx";
+import { Words } from "@homesum/components/text/words.tsx";
+import { useColors } from "@homesum/components/theme/colors.ts";
+import { router, useIsFocused } from "expo-router";
+import { type BottomTabBarProps, Tabs } from "expo-router/js-tabs";
+import { CalendarDotsIcon } from "phosphor-react-native/src/icons/CalendarDots";
+import { ChartLineUpIcon } from "phosphor-react-native/src/icons/ChartLineUp";
+import { GearSixIcon } from "phosphor-react-native/src/icons/GearSix";
+import { HouseIcon } from "phosphor-react-native/src/icons/House";
+import { PlusIcon } from "phosphor-react-native/src/icons/Plus";
+import { type ReactNode, useMemo } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area-context";
+
+const ICONS = {
+  index: HouseIcon,
+  charts: ChartLineUpIcon,
+  planning: CalendarDotsIcon,
+  settings: GearSixIcon,
+};
+
+export function TabsLayout(): ReactNode {
+  return (
+    <Tabs
+      tabBar={(bar) => <TabBar {...bar} />}
+      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
+      screenOptions={{ headerShown: false }}
+    />
+  );
+}
+
+/** The tab bar keeps clear of the home indicator, so the screen above it need not. */
+function TabScene({ children }: { children: ReactNode }): ReactNode {
+  const insets = useSafeAreaInsets();
+  const aboveBar = useMemo(() => ({ ...insets, bottom: 0 }), [insets]);
+  return (
+    <View style={{ flex: 1 }} {...outOfReach(!useIsFocused())}>
+      <SafeAreaInsetsContext value={aboveBar}>{children}</SafeAreaInsetsContext>
+    </View>
+  );
+}
+
+function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+  const { t } = useTranslation("shell", { keyPrefix: "tabs" });
+  const colors = useColors();
+
+  function tab(name: keyof typeof ICONS): ReactNode {
+    const isCurrent = state.routes[state.index]?.name === name;
+    const tone = isCurrent ? "accent" : "secondary";
+    return (
+      <Touchable
+        role="tab"
+        aria-selected={isCurrent}
+        onPress={() => navigation.navigate(name)}
+        style={styles.tab}
+      >
+        <Glyph
+          icon={ICONS[name]}
+          tone={tone}
+          size={24}
+          weight={isCurrent ? "duotone" : "regular"}
+        />
+        <Words variant="label" tone={tone} maxFontSizeMultiplier={1.2}>
+          {t(name)}
+        </Words>
+      </Touchable>
+    );
+  }
+
+  return (
+    <View
+      role="navigation"
+      aria-label={t("label")}
+      style={[
+        styles.bar,
+        { backgroundColor: colors.card, borderColor: colors.line, paddingBottom: insets.bottom },
+      ]}
+    >
+      <View role="tablist" style={styles.side}>
+        {tab("index")}
+        {tab("charts")}
+      </View>
+      <Touchable
+        aria-label={t("add")}
+        onPress={() => router.navigate("/transactions/new")}
+        style={[styles.add, { backgroundColor: colors.accent }]}
+      >
+        <Glyph icon={PlusIcon} tone="onAccent" size={28} />
+      </Touchable>
+      <View role="tablist" style={styles.side}>
+        {tab("planning")}
+        {tab("settings")}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: "row", borderTopWidth: 1, gap: 4 },
+  side: { flex: 1, flexDirection: "row" },
+  tab: { flex: 1, alignItems: "center", gap: 3, paddingVertical: 9 },
+  add: {
+    width: 58,
+    height: 58,
+    marginTop: -16,
+    borderRadius: 29,
+    alignItems: "center",
+    boxShadow: "0 6px 14px #0b2b2440",
+  },
+});

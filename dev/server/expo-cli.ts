@@ -1,0 +1,17 @@
+import { type ChildProcess, type SpawnOptions, spawn } from "node:child_process";
+import { createRequire } from "node:module";
+
+const CLI = createRequire(import.meta.url).resolve("expo/bin/cli");
+
+/** Without these, Expo calls home, downloads a debugger and announces itself on the network. */
+const QUIET = { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", EXPO_UNSTABLE_HEADLESS: "1" };
+
+/** Runs Expo on the development app, unless `cwd` names another. */
+export function runExpo(args: string[], options: SpawnOptions = {}): ChildProcess {
+  return spawn(process.execPath, [CLI, ...args], {
+    cwd: new URL("..", import.meta.url),
+    stdio: ["ignore", "inherit", "inherit"],
+    ...options,
+    env: { ...process.env, ...QUIET, ...options.env },
+  });
+}
