@@ -63,7 +63,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
           size={24}
           weight={isCurrent ? "duotone" : "regular"}
         />
-        <Words variant="label" tone={tone} maxFontSizeMultiplier={1.2}>
+        <Words variant="label" tone={tone} mostGrowth={1.2}>
           {t(name)}
         </Words>
       </Touchable>

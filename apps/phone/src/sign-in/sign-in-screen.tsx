@@ -27,12 +27,7 @@ export function SignInScreen(): ReactNode {
       header={
         <Column gap={8} style={{ paddingTop: 32, paddingBottom: 12 }}>
           <Logo size={56} />
-          <Words
-            role="heading"
-            variant="title"
-            maxFontSizeMultiplier={1.4}
-            style={{ fontSize: 40 }}
-          >
+          <Words role="heading" variant="title" mostGrowth={1.4} style={{ fontSize: 40 }}>
             {t("name")}
           </Words>
           <Words tone="secondary">{t("tagline")}</Words>

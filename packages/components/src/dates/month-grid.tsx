@@ -82,7 +82,7 @@ function Weekdays(): ReactNode {
           variant="label"
           tone="secondary"
           align="center"
-          maxFontSizeMultiplier={2}
+          mostGrowth={2}
           style={{ flex: 1 }}
         >
           {name}
@@ -118,7 +118,7 @@ function Day({ date: day, state }: { date?: DateData; state?: string }): ReactNo
         variant={state === "disabled" ? "body" : "strong"}
         tone={isEnd ? "onAccent" : plainTone}
         align="center"
-        maxFontSizeMultiplier={2}
+        mostGrowth={2}
       >
         {day.day}
       </Words>

@@ -7,7 +7,7 @@ import { TextInput, View } from "react-native";
 import { formatWithMask } from "react-native-mask-input";
 import { FieldError } from "../controls/field-frame.tsx";
 import { BARE_INPUT, TextBox, type TextBoxProps } from "../controls/text-box.tsx";
-import { Caption, Words } from "../text/words.tsx";
+import { Caption, capGrowth, Words } from "../text/words.tsx";
 import { useColors } from "../theme/colors.ts";
 import { FONT } from "../theme/typography.ts";
 import { useFigureText } from "./figure-text.ts";
@@ -80,7 +80,7 @@ function HeroInput({
           {...input}
           aria-label={label}
           onChangeText={onChange}
-          allowFontScaling={false}
+          {...capGrowth(1)}
           placeholderTextColor={colors.secondary}
           selectionColor={colors.accent}
           style={[
@@ -99,7 +99,7 @@ function HeroInput({
           <Words
             variant="strong"
             tone="secondary"
-            allowFontScaling={false}
+            mostGrowth={1}
             style={{ fontSize: HERO_CODE_SIZE }}
           >
             {currency}

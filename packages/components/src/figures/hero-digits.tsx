@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { Text } from "react-native";
+import { capGrowth } from "../text/words.tsx";
 import { useColors } from "../theme/colors.ts";
 import { FONT } from "../theme/typography.ts";
 import { emsOfDigits, HERO_CODE_SIZE, useHeroSize } from "./hero-size.ts";
@@ -21,7 +22,7 @@ export function HeroDigits({
   return (
     <Text
       testID={testID}
-      allowFontScaling={false}
+      {...capGrowth(1)}
       style={{
         fontFamily: FONT.serif,
         fontSize: size,

@@ -34,7 +34,7 @@ export function ListRow({
       {leading}
       <View style={styles.body}>
         <View style={styles.words}>
-          <Words variant="strong" tone={tone} numberOfLines={4}>
+          <Words variant="strong" tone={tone}>
             {title}
           </Words>
           {subtitle ? <Caption>{subtitle}</Caption> : null}

@@ -2,6 +2,7 @@ import type { Icon } from "phosphor-react-native";
 import type { ReactNode } from "react";
 import { Text, View, type ViewStyle } from "react-native";
 import { Glyph } from "../text/glyph.tsx";
+import { capGrowth } from "../text/words.tsx";
 import { tint, useColors } from "../theme/colors.ts";
 
 type TileProps = { emoji?: string; icon?: Icon; color?: string; size?: number };
@@ -25,7 +26,7 @@ export function Tile({ emoji, icon, color, size = 42 }: TileProps): ReactNode {
       {icon ? (
         <Glyph icon={icon} size={size / 2} />
       ) : (
-        <Text allowFontScaling={false} style={{ fontSize: size / 2, color: colors.text }}>
+        <Text {...capGrowth(1)} style={{ fontSize: size / 2, color: colors.text }}>
           {emoji}
         </Text>
       )}

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { Text } from "react-native";
 import { Touchable, type TouchableProps } from "../controls/touchable.tsx";
+import { capGrowth } from "../text/words.tsx";
 import { useColors } from "../theme/colors.ts";
 import { RADIUS } from "../theme/metrics.ts";
 
@@ -15,10 +16,7 @@ export function EmojiOption({ emoji, chosen, style, ...touchable }: EmojiOptionP
   };
   return (
     <Touchable role="radio" aria-checked={chosen} {...touchable} style={[look, style]}>
-      <Text
-        allowFontScaling={false}
-        style={{ fontSize: 23, textAlign: "center", color: colors.text }}
-      >
+      <Text {...capGrowth(1)} style={{ fontSize: 23, textAlign: "center", color: colors.text }}>
         {emoji}
       </Text>
     </Touchable>
