@@ -2,7 +2,6 @@ import { randomUUID } from "node:crypto";
 import { closeDatabase, openDatabase } from "@homesum/database/connection.ts";
 import { findOrCreateProfile } from "@homesum/server/features/profile/profile.ts";
 import { startSession } from "@homesum/server/features/sign-in/sessions.ts";
-import { buildApi } from "@homesum/server/http/api.ts";
 import { listen } from "@homesum/server/http/listen.ts";
 import { newRuntime } from "@homesum/server/runtime.ts";
 import { newLogger } from "@homesum/server/services/log.ts";
@@ -15,11 +14,7 @@ export const YESTERDAY = "2027-01-06";
 export const NOON = `${TODAY}T12:00:00Z`;
 
 /** The real API on a database of its own, with a clock that stands still until a test moves it. */
-export async function startTestServer({
-  environment = {},
-  services = {},
-  mount = (api) => api,
-} = {}) {
+export async function startTestServer({ environment = {}, services = {} } = {}) {
   const database = await cloneDatabase();
   const db = openDatabase(database.url, 5);
   const sql = db.$client;
@@ -45,8 +40,7 @@ export async function startTestServer({
     mailer: { send: async (mail) => void mailbox.push(mail) },
     ...services,
   });
-  const api = buildApi(runtime);
-  const http = await listen(runtime, mount(api));
+  const http = await listen(runtime);
 
   return {
     url: http.url,

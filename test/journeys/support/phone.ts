@@ -1,7 +1,7 @@
 import { expect } from "@playwright/test";
 
 /** The app in a user's hand. Its finders see only the screen or sheet on top, as the user does. */
-export function phoneOf(page, server) {
+export function phoneOf(page, server, appUrl) {
   const onTop = (locator) => locator.and(page.locator(":visible:not([inert] *)"));
   const role = (kind, name) => onTop(page.getByRole(kind, { name, exact: true }));
   const stored = () => page.evaluate(() => ({ ...localStorage }));
@@ -26,17 +26,17 @@ export function phoneOf(page, server) {
     async open(user, path = "/") {
       await page.clock.setSystemTime(server.runtime.clock());
       if (user) {
-        await page.goto(`${server.url}/metadata.json`);
+        await page.goto(`${appUrl}/metadata.json`);
         const session = JSON.stringify({ token: user.token, userId: user.id });
         await page.evaluate((secret) => localStorage.setItem("stand-in.session", secret), session);
       }
-      await page.goto(server.url + path);
+      await page.goto(appUrl + path);
     },
 
     /** Ends the app and starts it again, once the offline cache holds the given text. */
     async restart({ whenCached = "" } = {}) {
       await expect.poll(async () => (await stored())["homesum.cache"] ?? "").toContain(whenCached);
-      await page.goto(server.url);
+      await page.goto(appUrl);
     },
 
     /** Leaves the app in the background until `instant`, by the phone's clock and the server's. */

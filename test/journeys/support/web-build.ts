@@ -1,6 +1,8 @@
 import { once } from "node:events";
 import { fileURLToPath } from "node:url";
 import { runExpo } from "@homesum/dev/server/expo-cli.ts";
+import { buildApi } from "@homesum/server/http/api.ts";
+import { listen } from "@homesum/server/http/listen.ts";
 import { serveStatic } from "@hono/node-server/serve-static";
 import { Hono } from "hono";
 
@@ -17,8 +19,7 @@ export default async function buildWebApp() {
 }
 
 /** Serves the built app, with the API under `/api`. */
-export function withWebApp(api) {
-  return new Hono()
-    .mount("/api", api.fetch)
-    .use(serveStatic({ root: BUILD }), serveStatic({ root: BUILD, path: "index.html" }));
+export function serveWebApp(runtime) {
+  const files = [serveStatic({ root: BUILD }), serveStatic({ root: BUILD, path: "index.html" })];
+  return listen(runtime, new Hono().mount("/api", buildApi(runtime).fetch).use(...files));
 }
