@@ -6,6 +6,12 @@ export function phoneOf(page, server, appUrl) {
   const role = (kind, name) => onTop(page.getByRole(kind, { name, exact: true }));
   const stored = () => page.evaluate(() => ({ ...localStorage }));
 
+  async function followServerClock() {
+    const offset = server.runtime.clock() - Date.now();
+    await page.addInitScript(shiftDate, offset);
+    await page.evaluate(shiftDate, offset);
+  }
+
   return {
     page,
     role,
@@ -24,7 +30,7 @@ export function phoneOf(page, server, appUrl) {
 
     /** Starts the app, signed in as `user` if one is given. */
     async open(user, path = "/") {
-      await page.clock.setSystemTime(server.runtime.clock());
+      await followServerClock();
       if (user) {
         await page.goto(`${appUrl}/metadata.json`);
         const session = JSON.stringify({ token: user.token, userId: user.id });
@@ -48,7 +54,7 @@ export function phoneOf(page, server, appUrl) {
         }, state);
       await become("hidden");
       server.setNow(instant);
-      await page.clock.setSystemTime(new Date(instant));
+      await followServerClock();
       await become("visible");
     },
 
@@ -63,4 +69,15 @@ export function phoneOf(page, server, appUrl) {
       await page.context().setOffline(offline);
     },
   };
+}
+
+/** Runs in the page. Playwright's own clock would also take over timers, and slow every animation. */
+function shiftDate(offset) {
+  globalThis.TrueDate ??= Date;
+  const now = () => TrueDate.now() + offset;
+  globalThis.Date = new Proxy(TrueDate, {
+    construct: (target, given, made) =>
+      Reflect.construct(target, given.length > 0 ? given : [now()], made),
+    get: (target, name) => (name === "now" ? now : target[name]),
+  });
 }

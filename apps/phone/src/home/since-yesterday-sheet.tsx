@@ -40,7 +40,7 @@ export function SinceYesterdaySheet(): ReactNode {
       title={t("delta.title")}
       aside={<Figure amount={delta.total} currency={currency} size="medium" signed />}
     >
-      <Words tone="secondary">{t(`delta.story.${storyOf(delta)}`)}</Words>
+      <Caption>{t(`delta.story.${storyOf(delta)}`)}</Caption>
       <Breakdown
         title={t("balance")}
         total={subtotal(delta.balance)}

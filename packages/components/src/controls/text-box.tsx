@@ -1,17 +1,19 @@
 import { type ReactNode, type Ref, useState } from "react";
-import { StyleSheet, TextInput, type TextInputProps, type TextStyle, View } from "react-native";
+import { StyleSheet, TextInput, type TextInputProps, View } from "react-native";
 import { Caption, Words } from "../text/words.tsx";
 import { useColors } from "../theme/colors.ts";
 import { TYPE, type TypeVariant } from "../theme/typography.ts";
 import { FieldFrame, type FieldNotes } from "./field-frame.tsx";
 
 /** The frame shows the focus, in place of the browser's ring. */
-export const BARE_INPUT: TextStyle = {
-  padding: 0,
-  minWidth: 0,
-  outlineWidth: 0,
-  outlineStyle: "solid",
-};
+export const { BARE_INPUT } = StyleSheet.create({
+  BARE_INPUT: {
+    padding: 0,
+    minWidth: 0,
+    outlineWidth: 0,
+    outlineStyle: "solid",
+  },
+});
 
 export type TextBoxProps = FieldNotes &
   Omit<TextInputProps, "onChange" | "onChangeText" | "onFocus" | "onBlur" | "style"> & {

@@ -59,6 +59,8 @@ export function Sheet({ title, aside, footer, unsaved, tall, children }: SheetPr
           ref={sheet}
           snapPoints={[isMeasured ? height : 1]}
           enableDynamicSizing={false}
+          enableOverDrag={false}
+          overDragResistanceFactor={0}
           enablePanDownToClose={!unsaved}
           animationConfigs={SLIDE}
           onClose={dismiss}
