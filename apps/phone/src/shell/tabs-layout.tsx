@@ -1,19 +1,18 @@
 import { Touchable } from "@homesum/components/controls/touchable.tsx";
-import { outOfReach } from "@homesum/components/overlays/overlay-stack.tsx";
 import { Glyph } from "@homesum/components/text/glyph.tsx";
 import { Words } from "@homesum/components/text/words.tsx";
 import { useColors } from "@homesum/components/theme/colors.ts";
-import { router, useIsFocused } from "expo-router";
+import { router } from "expo-router";
 import { type BottomTabBarProps, Tabs } from "expo-router/js-tabs";
 import { CalendarDotsIcon } from "phosphor-react-native/src/icons/CalendarDots";
 import { ChartLineUpIcon } from "phosphor-react-native/src/icons/ChartLineUp";
 import { GearSixIcon } from "phosphor-react-native/src/icons/GearSix";
 import { HouseIcon } from "phosphor-react-native/src/icons/House";
 import { PlusIcon } from "phosphor-react-native/src/icons/Plus";
-import { type ReactNode, useMemo } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area-context";
+import { TabScene } from "./tab-scene.tsx";
 
 const ICONS = {
   index: HouseIcon,
@@ -29,17 +28,6 @@ export function TabsLayout(): ReactNode {
       screenLayout={({ children }) => <TabScene>{children}</TabScene>}
       screenOptions={{ headerShown: false }}
     />
-  );
-}
-
-/** The tab bar keeps clear of the home indicator, so the screen above it need not. */
-function TabScene({ children }: { children: ReactNode }): ReactNode {
-  const insets = useSafeAreaInsets();
-  const aboveBar = useMemo(() => ({ ...insets, bottom: 0 }), [insets]);
-  return (
-    <View style={{ flex: 1 }} {...outOfReach(!useIsFocused())}>
-      <SafeAreaInsetsContext value={aboveBar}>{children}</SafeAreaInsetsContext>
-    </View>
   );
 }
 

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { Text, type TextProps } from "react-native";
+import { Text, type TextProps, type TextStyle } from "react-native";
 import { type Tone, useColors } from "../theme/colors.ts";
 import { TYPE, type TypeVariant } from "../theme/typography.ts";
 
@@ -19,12 +19,17 @@ export function Words({
   style,
   ...text
 }: WordsProps): ReactNode {
-  const look = { color: useColors()[tone], textAlign: align, flexShrink: 1 };
+  const baseStyle: TextStyle = {
+    color: useColors()[tone],
+    textAlign: align,
+    flexShrink: 1,
+    maxWidth: "100%",
+  };
   return (
     <Text
       {...text}
       {...(mostGrowth && capGrowth(mostGrowth))}
-      style={[TYPE[variant], look, style]}
+      style={[TYPE[variant], baseStyle, style]}
     />
   );
 }

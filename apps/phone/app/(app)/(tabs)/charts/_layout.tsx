@@ -1,0 +1,1 @@
+export { SectionsLayout as default } from "../../../../src/shell/section-tabs.tsx";
