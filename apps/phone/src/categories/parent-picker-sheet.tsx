@@ -1,0 +1,27 @@
+import { useCategoryList } from "@homesum/api-client/categories.ts";
+import { usePickAndDismiss } from "@homesum/components/overlays/overlay-stack.tsx";
+import type { Category } from "@homesum/domain/categories/schemas.ts";
+import { withDescendants } from "@homesum/domain/categories/tree.ts";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { CategorySearchSheet } from "./category-search-sheet.tsx";
+
+type ParentPickerSheetProps = {
+  child: Pick<Category, "id" | "kind" | "parentId">;
+  onPick: (parentId: string | null) => void;
+};
+
+export function ParentPickerSheet({ child, onPick }: ParentPickerSheetProps): ReactNode {
+  const { t } = useTranslation("categories");
+  const pickParent = usePickAndDismiss(onPick);
+  const subtreeIds = withDescendants([child.id], useCategoryList().data ?? []);
+  return (
+    <CategorySearchSheet
+      title={t("editor.parent")}
+      nullTitle={t("editor.noParent")}
+      isSelectable={({ id, kind }) => kind === child.kind && !subtreeIds.has(id)}
+      selectedId={child.parentId}
+      onPick={pickParent}
+    />
+  );
+}
