@@ -1,3 +1,4 @@
+import { sortAlphabetically } from "../text/alphabetical.ts";
 import type { Category } from "./schemas.ts";
 
 type TreeNode = Pick<Category, "id" | "parentId">;
@@ -40,4 +41,18 @@ export function levelsBelow(id: string, all: readonly TreeNode[]): number {
   const below = (parentId: string): number =>
     (children.get(parentId) ?? []).reduce((most, child) => Math.max(most, 1 + below(child.id)), 0);
   return below(id);
+}
+
+/** `depth` is 0 for a top-level category. */
+export type CategoryTreeRow = { category: Category; parent: Category | null; depth: number };
+
+/** Lists `categories` in depth-first order, with siblings sorted alphabetically. */
+export function flattenCategoryTree(categories: readonly Category[]): CategoryTreeRow[] {
+  const children = childrenByParent(sortAlphabetically(categories, ({ name }) => name));
+  const listRows = (parent: Category | null, depth: number): CategoryTreeRow[] =>
+    (children.get(parent?.id ?? null) ?? []).flatMap((category) => [
+      { category, parent, depth },
+      ...listRows(category, depth + 1),
+    ]);
+  return listRows(null, 0);
 }

@@ -1,0 +1,1 @@
+export { CategoriesScreen as default } from "../../src/categories/categories-screen.tsx";
