@@ -1,0 +1,75 @@
+import { TODAY } from "../support/test-server.ts";
+import { expect, test } from "./support/fixtures.ts";
+import { expectSound } from "./support/soundness.ts";
+
+let user;
+test.beforeEach(async ({ server }) => {
+  user = await server.newUser();
+});
+
+async function findCategory(name) {
+  return (await user.get("/categories")).items.find((category) => category.name === name);
+}
+
+test("a new category and its subcategory appear in the tree of their kind", async ({ phone }) => {
+  await phone.open(user, "/categories");
+  await phone.choose("Income");
+  await phone.tap("Add category");
+  await phone.fill("Name", "Royalties");
+  await phone.tap("Save category");
+  await phone.tap("Add a subcategory to Royalties");
+  await phone.fill("Name", "Books");
+  await phone.tap("Save category");
+
+  await expect(phone.testId("category")).toContainText(["Royalties", "Books"]);
+  const parent = await findCategory("Royalties");
+  expect(await findCategory("Books")).toMatchObject({ kind: "income", parentId: parent.id });
+});
+
+test("editing a category saves its name, emoji, color and parent", async ({ phone }) => {
+  const work = await user.addCategory("Work");
+  await user.addCategory("Apps");
+  await phone.open(user, "/categories");
+  await phone.tap("Apps");
+  await phone.fill("Name", "Software");
+  await phone.tap("Parent category: None");
+  await phone.search("work");
+  await phone.choose("Work");
+  await phone.text("🧰").click();
+  await phone.choose("Pink");
+  await phone.tap("Save category");
+
+  await expect(phone.button("Software")).toBeVisible();
+  expect(await findCategory("Software")).toMatchObject({
+    emoji: "🧰",
+    color: "#d6527c",
+    parentId: work.id,
+  });
+});
+
+test("deleting a category states the consequences before it applies them", async ({ phone }) => {
+  const { id: categoryId } = await user.addCategory("Software", await user.addCategory("Business"));
+  const account = await user.addAccount("EUR");
+  const transaction = await user.add("expense", account, "24", TODAY, { categoryId });
+  await phone.open(user, "/categories");
+  await phone.tap("Business");
+  await phone.tap("Delete category");
+  await expect(phone.role("alertdialog", "Delete Business?")).toContainText(
+    "Its subcategory is deleted too. 1 transaction moves to Uncategorized.",
+  );
+  await phone.tap("Delete");
+
+  await expect(phone.button("Add category")).toBeVisible();
+  await expect(phone.text(/Business|Software/)).toHaveCount(0);
+  expect((await user.get(`/transactions/${transaction.id}`)).categoryId).toBeNull();
+});
+
+test("the layout holds a tree that is eight levels deep, with long names", async ({ phone }) => {
+  let parent = await user.addCategory("A".repeat(40));
+  for (let level = 2; level <= 8; level++) {
+    parent = await user.addCategory(`Conferences and courses, level ${level}`, parent);
+  }
+  await phone.open(user, "/categories");
+  await expect(phone.button(/^Conferences and courses, level 8/)).toBeVisible();
+  await expectSound(phone, "categories");
+});
