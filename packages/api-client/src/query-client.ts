@@ -1,12 +1,11 @@
 import { MutationCache, QueryClient, type QueryFilters } from "@tanstack/react-query";
-import { type ApiFailure, asFailure } from "./failure.ts";
 
 const FRESH_MS = 60_000;
 
-export function newQueryClient(onPlanLimit: (failure: ApiFailure) => void): QueryClient {
+export function newQueryClient(): QueryClient {
   const client: QueryClient = new QueryClient({
     defaultOptions: {
-      // Offline, a call fails at once and says so, in place of waiting unseen.
+      // With networkMode "always", an offline request rejects instead of pausing.
       queries: {
         networkMode: "always",
         retry: false,
@@ -17,10 +16,8 @@ export function newQueryClient(onPlanLimit: (failure: ApiFailure) => void): Quer
       mutations: { networkMode: "always" },
     },
     mutationCache: new MutationCache({
-      onSettled(_reply, error) {
-        const failure = asFailure(error);
-        if (failure?.status === 402) onPlanLimit(failure);
-        // Nearly any write can move any figure, and one that seems to have failed may have arrived.
+      onSettled() {
+        // Any mutation can affect any query, and one that timed out may have been committed.
         void rereadAfterWrite(client);
       },
     }),

@@ -1,5 +1,7 @@
 import type { ApiAddress } from "@homesum/api-client/client.ts";
 import { createContext, useContext } from "react";
+import type { BillingService } from "./billing-service.ts";
+import type { PushService } from "./push-service.ts";
 
 /** Holds the session out of other apps' reach. */
 export type SecretStore = {
@@ -13,6 +15,10 @@ export type PhoneServices = {
   api: ApiAddress;
   clock: () => Date;
   secrets: SecretStore;
+  /** If undefined, the Paywall reports that purchases are unavailable. */
+  billing?: BillingService;
+  /** If undefined, alerts are disabled. */
+  push?: PushService;
 };
 
 export const ServicesContext = createContext<PhoneServices | null>(null);

@@ -1,7 +1,9 @@
 import { ApiContext, connectApi } from "@homesum/api-client/client.ts";
+import { retryAfterUpgrade } from "@homesum/api-client/plan.ts";
 import { newQueryClient } from "@homesum/api-client/query-client.ts";
 import { PersistQueryClientProvider } from "@tanstack/react-query-persist-client";
 import { type ReactNode, useState } from "react";
+import { presentPaywall } from "../plan/paywall.tsx";
 import { useServices } from "../platform/services.ts";
 import { offlineCacheOf } from "./offline-cache.ts";
 import { type DeviceSession, forgetSession, useSession } from "./session.ts";
@@ -21,8 +23,11 @@ export function SignedInProvider({
       if (isCurrent()) void forgetSession(secrets);
     };
     return {
-      call: connectApi(api, { token: session.token, onUnauthorized }),
-      client: newQueryClient(() => {}),
+      call: retryAfterUpgrade(
+        connectApi(api, { token: session.token, onUnauthorized }),
+        presentPaywall,
+      ),
+      client: newQueryClient(),
       cache: offlineCacheOf(session.userId, isCurrent),
     };
   });

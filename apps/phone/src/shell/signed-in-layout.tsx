@@ -10,7 +10,10 @@ import { OverlayHost } from "@homesum/components/overlays/overlay-stack.tsx";
 import { useIsRestoring } from "@tanstack/react-query";
 import { Stack } from "expo-router";
 import type { ReactNode } from "react";
+import { useAlertToasts } from "../alerts/alert-toasts.ts";
+import { usePushRegistration } from "../alerts/push-registration.ts";
 import { FirstCurrencyScreen } from "../currencies/first-currency-screen.tsx";
+import { useEntitlementSync } from "../plan/entitlement-sync.ts";
 import { useSession } from "../session/session.ts";
 import { SignedInProvider } from "../session/signed-in-provider.tsx";
 import { useDailyCatchUp } from "./daily-catch-up.ts";
@@ -29,7 +32,7 @@ export function SignedInLayout(): ReactNode {
           <SignedInScreens />
         </OverlayHost>
       </ScreenBannerContext>
-      <Upkeep />
+      <SessionEffects />
     </SignedInProvider>
   );
 }
@@ -48,9 +51,13 @@ function SignedInScreens(): ReactNode {
   return <Stack screenOptions={{ headerShown: false }} />;
 }
 
-/** Draws nothing. It keeps at hand what forms start from, so that they open at once, offline too. */
-function Upkeep(): ReactNode {
+/** Renders nothing, so that the hooks that last for the session re-render no screen. */
+function SessionEffects(): ReactNode {
   useDailyCatchUp();
+  useEntitlementSync();
+  usePushRegistration();
+  useAlertToasts();
+  // Preloaded so that forms open from the cache, also offline.
   useAccountList();
   useCategoryList();
   useDayRates();

@@ -22,6 +22,15 @@ export function hasRoomFor(kind: LimitedKind, inUse: number, isPro: boolean): bo
   return isPro || inUse < FREE_LIMITS[kind];
 }
 
+export function isFeatureAllowed(feature: PaidFeature, usedCount: number, isPro: boolean): boolean {
+  return feature === "customRate" ? isPro : hasRoomFor(feature, usedCount, isPro);
+}
+
+/** Returns the feature named by the `fields` of a 402 reply. */
+export function findPaidFeature(fields: Record<string, string>): PaidFeature | undefined {
+  return (Object.keys(REASONS) as PaidFeature[]).find((feature) => feature in fields);
+}
+
 export function refusePastLimit(kind: LimitedKind, inUse: number, isPro: boolean): void {
   if (!hasRoomFor(kind, inUse, isPro)) throw needsPaidPlan(kind);
 }

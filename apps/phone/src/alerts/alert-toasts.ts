@@ -1,0 +1,17 @@
+import { showToast } from "@homesum/components/feedback/toast.tsx";
+import { router } from "expo-router";
+import { useEffect } from "react";
+import { useTranslation } from "react-i18next";
+import { useServices } from "../platform/services.ts";
+
+export function useAlertToasts(): void {
+  const { t } = useTranslation("alerts");
+  const { push } = useServices();
+  useEffect(
+    () =>
+      push?.onReceive(({ body }) =>
+        showToast(body, { label: t("openPlanning"), onPress: () => router.navigate("/planning") }),
+      ),
+    [push, t],
+  );
+}
