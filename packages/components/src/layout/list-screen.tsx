@@ -7,14 +7,20 @@ import { Column } from "./flow.tsx";
 import { Masthead, ScreenFrame, type ScreenParts, usePullToRefresh } from "./screen-frame.tsx";
 
 type ListScreenProps<Item> = ScreenParts &
-  Pick<FlashListProps<Item>, "data" | "keyExtractor" | "getItemType" | "onEndReached"> & {
+  Pick<
+    FlashListProps<Item>,
+    "data" | "keyExtractor" | "getItemType" | "onStartReached" | "onEndReached"
+  > & {
     renderRow: (item: Item, index: number) => ReactNode;
-    /** On the panel, above the list. */
+    /** The list scrolls back to its top when this value changes. */
+    scrollResetKey?: string;
+    /** Rendered on the panel, above the list. */
     children?: ReactNode;
     below?: ReactNode;
   };
 
 const INSET = { paddingHorizontal: GUTTER };
+const PREFETCH_VIEWPORT_COUNT = 2;
 
 /** A `Screen` whose panel ends in a list of any length. */
 export function ListScreen<Item>({
@@ -23,6 +29,7 @@ export function ListScreen<Item>({
   footer,
   onRefresh,
   renderRow,
+  scrollResetKey,
   children,
   below,
   ...list
@@ -30,7 +37,10 @@ export function ListScreen<Item>({
   return (
     <ScreenFrame bar={bar} footer={footer}>
       <FlashList
+        key={scrollResetKey}
         {...list}
+        onEndReachedThreshold={PREFETCH_VIEWPORT_COUNT}
+        keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
         refreshControl={usePullToRefresh(onRefresh)}
