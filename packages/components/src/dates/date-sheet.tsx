@@ -1,5 +1,5 @@
 import type { PlainDate } from "@homesum/domain/dates/plain-date.ts";
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { usePickAndDismiss } from "../overlays/overlay-stack.tsx";
 import { Sheet } from "../overlays/sheet.tsx";
 import { MonthGrid } from "./month-grid.tsx";
@@ -12,10 +12,17 @@ type DateSheetProps = {
 };
 
 export function DateSheet({ title, value, latest, onPick }: DateSheetProps): ReactNode {
-  const pick = usePickAndDismiss(onPick);
+  const selectDate = usePickAndDismiss(onPick);
+  const [visibleMonth, setVisibleMonth] = useState(value);
   return (
     <Sheet title={title}>
-      <MonthGrid chosen={{ from: value, to: value }} latest={latest} onPick={pick} />
+      <MonthGrid
+        chosen={{ from: value, to: value }}
+        latest={latest}
+        visibleMonth={visibleMonth}
+        onMonthChange={setVisibleMonth}
+        onPick={selectDate}
+      />
     </Sheet>
   );
 }

@@ -1,3 +1,4 @@
+import { periodOf } from "@homesum/domain/dates/periods.ts";
 import {
   earlierOf,
   FIRST_DATE,
@@ -13,7 +14,7 @@ import { CaretDoubleLeftIcon } from "phosphor-react-native/src/icons/CaretDouble
 import { CaretDoubleRightIcon } from "phosphor-react-native/src/icons/CaretDoubleRight";
 import { CaretLeftIcon } from "phosphor-react-native/src/icons/CaretLeft";
 import { CaretRightIcon } from "phosphor-react-native/src/icons/CaretRight";
-import { createContext, type ReactNode, useContext, useState } from "react";
+import { createContext, type ReactNode, useContext } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Calendar, type DateData } from "react-native-calendars";
@@ -25,9 +26,12 @@ import { useColors } from "../theme/colors.ts";
 import { RADIUS } from "../theme/metrics.ts";
 
 type MonthGridProps = {
-  /** One day is a range that begins and ends on it. The grid opens on its end. */
+  /** For a single date, `from` equals `to`. */
   chosen: DateRange;
   latest?: PlainDate;
+  /** Any date in the month to display. */
+  visibleMonth: PlainDate;
+  onMonthChange: (visibleMonth: PlainDate) => void;
   onPick: (date: PlainDate) => void;
 };
 
@@ -39,28 +43,30 @@ const GridContext = createContext<MonthGridProps | null>(null);
 
 export function MonthGrid(props: MonthGridProps): ReactNode {
   const { t } = useTranslation("components", { keyPrefix: "calendar" });
-  const [shown, setShown] = useState(props.chosen.to);
-  const step = (months: number): { disabled: boolean; onPress: () => void } => {
-    const target = laterOf(
-      FIRST_DATE,
-      earlierOf(shiftMonths(shown, months), props.latest ?? LAST_DATE),
-    );
-    return { disabled: target.slice(0, 7) === shown.slice(0, 7), onPress: () => setShown(target) };
-  };
+  const { visibleMonth, latest = LAST_DATE, onMonthChange } = props;
+
+  function getStepProps(monthOffset: number): { disabled: boolean; onPress: () => void } {
+    const target = laterOf(FIRST_DATE, earlierOf(shiftMonths(visibleMonth, monthOffset), latest));
+    return {
+      disabled: periodOf(target, "month") === periodOf(visibleMonth, "month"),
+      onPress: () => onMonthChange(target),
+    };
+  }
+
   return (
     <View>
       <Row gap={0}>
-        <IconAction icon={CaretDoubleLeftIcon} label={t("previousYear")} {...step(-12)} />
-        <IconAction icon={CaretLeftIcon} label={t("previousMonth")} {...step(-1)} />
+        <IconAction icon={CaretDoubleLeftIcon} label={t("previousYear")} {...getStepProps(-12)} />
+        <IconAction icon={CaretLeftIcon} label={t("previousMonth")} {...getStepProps(-1)} />
         <Words aria-live="polite" variant="heading" align="center" style={{ flex: 1 }}>
-          {writeDate(shown, "MMM yyyy")}
+          {writeDate(visibleMonth, "MMM yyyy")}
         </Words>
-        <IconAction icon={CaretRightIcon} label={t("nextMonth")} {...step(1)} />
-        <IconAction icon={CaretDoubleRightIcon} label={t("nextYear")} {...step(12)} />
+        <IconAction icon={CaretRightIcon} label={t("nextMonth")} {...getStepProps(1)} />
+        <IconAction icon={CaretDoubleRightIcon} label={t("nextYear")} {...getStepProps(12)} />
       </Row>
       <GridContext value={props}>
         <Calendar
-          initialDate={shown}
+          initialDate={visibleMonth}
           firstDay={1}
           showSixWeeks
           customHeader={Weekdays}

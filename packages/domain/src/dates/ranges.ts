@@ -49,7 +49,10 @@ export function saveRange({ from, to }: DateRange): SavedRange {
 }
 
 export function resolveRange(range: SavedRange, today: PlainDate): DateRange {
-  if (isPreset(range)) return presetRange(range, today);
+  return isPreset(range) ? presetRange(range, today) : parseCustomRange(range);
+}
+
+export function parseCustomRange(range: Exclude<SavedRange, RangePreset>): DateRange {
   const [from, to] = range.split("..") as [PlainDate, PlainDate];
   return { from, to };
 }
