@@ -16,6 +16,7 @@ export const LIGHT = {
   rates: "#2a6496",
   caution: "#7a5717",
   cautionFill: "#f9efd6",
+  tooltip: "#16241f",
   scrim: "#04120e99",
 };
 export type Colors = typeof LIGHT;
@@ -36,6 +37,7 @@ export const DARK: Colors = {
   rates: "#8cc2f0",
   caution: "#ecc878",
   cautionFill: "#3a2f14",
+  tooltip: "#2a4037",
   scrim: "#000000a6",
 };
 

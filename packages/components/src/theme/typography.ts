@@ -16,6 +16,7 @@ export const TYPE = StyleSheet.create({
   control: { fontFamily: FONT.semibold, fontSize: 14 },
   caption: { fontFamily: FONT.regular, fontSize: 13 },
   label: { fontFamily: FONT.semibold, fontSize: 12 },
+  axis: { fontFamily: FONT.regular, fontSize: 11.5 },
   overline: {
     fontFamily: FONT.bold,
     fontSize: 11.5,

@@ -56,6 +56,11 @@ export function writePercent(
   return `${join(splitNumber(percent, decimals, marks, signed))}%`;
 }
 
+/** Formats `value` with group separators and exactly `decimals` fraction digits. */
+export function formatNumber(value: Exact, decimals: number, marks: NumberMarks): string {
+  return join(splitNumber(value, decimals, marks));
+}
+
 /** Every digit with no grouping, as a field starts out when an amount is edited. */
 export function writeForEditing(amount: Exact | DecimalText, marks: NumberMarks): string {
   return new Exact(amount).toFixed().replace(".", marks.decimal);

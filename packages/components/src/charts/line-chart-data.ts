@@ -1,0 +1,32 @@
+import type { Grouping } from "@homesum/domain/dates/periods.ts";
+import type { PlainDate } from "@homesum/domain/dates/plain-date.ts";
+import type { DecimalText } from "@homesum/domain/money/decimal.ts";
+import type { Tone } from "../theme/colors.ts";
+
+export type LineSeries = {
+  label: string;
+  tone: Tone;
+  /** `area` is a solid line with a gradient below it. */
+  variant: "solid" | "area" | "dashed";
+  /** One value for each of the chart's dates. */
+  values: readonly DecimalText[];
+};
+
+/** Consecutive points whose values are incomplete. They are shaded, and the tooltip shows `note`. */
+type CautionSpan = { firstIndex: number; lastIndex: number; note: string };
+
+export type LineChartData = {
+  currency: string;
+  grouping: Grouping;
+  /** Ascending and non-empty. */
+  dates: readonly PlainDate[];
+  /** The date-fns pattern for dates in the tooltip and spoken labels. Defaults to the full date. */
+  datePattern?: string;
+  series: readonly LineSeries[];
+  cautionSpans?: readonly CautionSpan[];
+};
+
+export function findCautionNote(data: LineChartData, index: number): string | undefined {
+  return data.cautionSpans?.find((span) => span.firstIndex <= index && index <= span.lastIndex)
+    ?.note;
+}
