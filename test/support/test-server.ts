@@ -13,9 +13,10 @@ export const TODAY = "2027-01-07";
 export const YESTERDAY = "2027-01-06";
 export const NOON = `${TODAY}T12:00:00Z`;
 
-/** The real API on a database of its own, with a clock that stands still until a test moves it. */
-export async function startTestServer({ environment = {}, services = {} } = {}) {
-  const database = await cloneDatabase();
+/** Starts the real API with a fixed clock, on `options.database` or a clone of the template. */
+export async function startTestServer(options = {}) {
+  const { environment = {}, services = {} } = options;
+  const database = options.database ?? (await cloneDatabase());
   const db = openDatabase(database.url, 5);
   const sql = db.$client;
   const mailbox = [];
