@@ -1,6 +1,57 @@
-import { type NetWorth, netWorthEndpoints } from "@homesum/domain/net-worth/schemas.ts";
+import type { Grouping } from "@homesum/domain/dates/periods.ts";
+import { FIRST_DATE, type PlainDate } from "@homesum/domain/dates/plain-date.ts";
+import type { SavedRange } from "@homesum/domain/dates/ranges.ts";
+import { buildHistoryQuery } from "@homesum/domain/net-worth/chart-query.ts";
+import {
+  buildNetWorthSeries,
+  type NetWorthSeries,
+} from "@homesum/domain/net-worth/chart-series.ts";
+import {
+  type HistoryQuery,
+  type NetWorth,
+  type NetWorthHistory,
+  netWorthEndpoints,
+} from "@homesum/domain/net-worth/schemas.ts";
+import { keepPreviousData, useQuery } from "@tanstack/react-query";
+import { type CallApi, useApi } from "./client.ts";
 import { type Reading, useRead } from "./reading.ts";
 
 export function useNetWorth(): Reading<NetWorth> {
   return useRead(netWorthEndpoints.today, {}, { meta: { offline: "first" } });
+}
+
+/** While a new `range` or `grouping` loads, `data` is the previous series as a placeholder. */
+export function useNetWorthSeries(
+  range: SavedRange,
+  grouping: Grouping,
+  today: PlainDate,
+): Reading<NetWorthSeries> {
+  const call = useApi();
+  return useQuery({
+    // The key omits `today`, so that a cached preset is still found offline on a later day.
+    // The daily catch-up invalidates the query when the date changes.
+    queryKey: [netWorthEndpoints.history.path, { range, grouping }],
+    queryFn: () => fetchSeries(call, buildHistoryQuery(range, grouping, today)),
+    placeholderData: keepPreviousData,
+  });
+}
+
+async function fetchSeries(call: CallApi, query: HistoryQuery): Promise<NetWorthSeries> {
+  const history = await call(netWorthEndpoints.history, { query });
+  const unpricedAtStart = await fetchUnpricedAtStart(call, history);
+  return buildNetWorthSeries(history, query.group, unpricedAtStart);
+}
+
+/** Only a point lists `unpriced`, and by month or year `start` is usually not among the points. */
+async function fetchUnpricedAtStart(
+  call: CallApi,
+  { start, points }: NetWorthHistory,
+): Promise<string[]> {
+  const [firstPoint] = points;
+  if (firstPoint && firstPoint.date === start?.date) return firstPoint.unpriced;
+  if (!start || start.date < FIRST_DATE) return [];
+  const startDay = await call(netWorthEndpoints.history, {
+    query: { from: start.date, to: start.date, group: "day" },
+  });
+  return startDay.points.flatMap((point) => point.unpriced);
 }
