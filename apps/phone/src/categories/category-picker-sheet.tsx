@@ -2,6 +2,7 @@ import { ActionButton } from "@homesum/components/controls/action-button.tsx";
 import { present, usePickAndDismiss } from "@homesum/components/overlays/overlay-stack.tsx";
 import type { CategoryKind } from "@homesum/domain/categories/schemas.ts";
 import { PlusIcon } from "phosphor-react-native/src/icons/Plus";
+import { QuestionMarkIcon } from "phosphor-react-native/src/icons/QuestionMark";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { CategoryEditor } from "./category-editor.tsx";
@@ -29,9 +30,9 @@ export function CategoryPickerSheet({
   return (
     <CategorySearchSheet
       title={t("picker.title")}
-      nullTitle={t("uncategorized")}
-      isSelectable={(category) => category.kind === kind}
-      selectedId={selectedId}
+      nullOption={{ title: t("uncategorized"), icon: QuestionMarkIcon }}
+      kind={kind}
+      isSelected={(categoryId) => categoryId === selectedId}
       onPick={pickCategory}
       renderFooter={(name) => (
         <ActionButton

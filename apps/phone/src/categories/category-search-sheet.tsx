@@ -8,9 +8,9 @@ import { SHEET_MARGIN, Sheet } from "@homesum/components/overlays/sheet.tsx";
 import { SheetList } from "@homesum/components/overlays/sheet-list.tsx";
 import { Words } from "@homesum/components/text/words.tsx";
 import { formatCategoryPath, searchCategories } from "@homesum/domain/categories/path.ts";
-import type { Category } from "@homesum/domain/categories/schemas.ts";
+import type { Category, CategoryKind } from "@homesum/domain/categories/schemas.ts";
 import { orderByUsage } from "@homesum/domain/ranking/order.ts";
-import { MinusIcon } from "phosphor-react-native/src/icons/Minus";
+import type { Icon } from "phosphor-react-native";
 import { type ReactNode, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Pending } from "../shell/loaded.tsx";
@@ -18,10 +18,13 @@ import { useCategoriesById } from "./categories-by-id.ts";
 
 type CategorySearchSheetProps = {
   title: string;
-  /** The title of the row that picks `null`. */
-  nullTitle: string;
-  isSelectable: (category: Category) => boolean;
-  selectedId: string | null;
+  /** The first row, which picks `null`. */
+  nullOption: { title: string; icon: Icon };
+  /** If undefined, both kinds are listed and each row names its kind. */
+  kind?: CategoryKind;
+  excludedIds?: ReadonlySet<string>;
+  optionRole?: "radio" | "checkbox";
+  isSelected: (categoryId: string | null) => boolean;
   onPick: (categoryId: string | null) => void;
   renderFooter?: (searchText: string) => ReactNode;
 };
@@ -29,9 +32,11 @@ type CategorySearchSheetProps = {
 /** A searchable list of categories at every depth, most used first. */
 export function CategorySearchSheet({
   title,
-  nullTitle,
-  isSelectable,
-  selectedId,
+  nullOption,
+  kind,
+  excludedIds,
+  optionRole = "radio",
+  isSelected,
   onPick,
   renderFooter,
 }: CategorySearchSheetProps): ReactNode {
@@ -44,12 +49,17 @@ export function CategorySearchSheet({
     () => orderByUsage(categoryList.data ?? [], "category", usageStats),
     [categoryList.data, usageStats],
   );
-  const matches = searchCategories(
-    rankedCategories.filter(isSelectable),
-    searchText,
-    categoriesById,
+  const options = rankedCategories.filter(
+    (category) => (!kind || category.kind === kind) && !excludedIds?.has(category.id),
   );
+  const matches = searchCategories(options, searchText, categoriesById);
   const isSearching = searchText.trim() !== "";
+
+  function formatSubtitle(category: Category): string {
+    const parentPath = formatCategoryPath(category.parentId, categoriesById);
+    if (kind) return parentPath;
+    return [t(`kinds.${category.kind}`), parentPath].filter(Boolean).join(" · ");
+  }
 
   return (
     <Sheet tall title={title} footer={renderFooter?.(searchText.trim())}>
@@ -64,21 +74,23 @@ export function CategorySearchSheet({
         ListHeaderComponent={
           isSearching ? null : (
             <OptionRow
-              leading={<Tile icon={MinusIcon} />}
-              title={nullTitle}
-              chosen={selectedId === null}
+              role={optionRole}
+              leading={<Tile icon={nullOption.icon} />}
+              title={nullOption.title}
+              chosen={isSelected(null)}
               onPress={() => onPick(null)}
             />
           )
         }
         ListFooterComponent={categoryList.data ? null : <Pending reading={categoryList} />}
-        renderItem={({ item: { id, parentId, name, emoji, color } }) => (
+        renderItem={({ item: category }) => (
           <OptionRow
-            leading={<Tile emoji={emoji} color={color} />}
-            title={name}
-            subtitle={formatCategoryPath(parentId, categoriesById)}
-            chosen={id === selectedId}
-            onPress={() => onPick(id)}
+            role={optionRole}
+            leading={<Tile emoji={category.emoji} color={category.color} />}
+            title={category.name}
+            subtitle={formatSubtitle(category)}
+            chosen={isSelected(category.id)}
+            onPress={() => onPick(category.id)}
           />
         )}
       />

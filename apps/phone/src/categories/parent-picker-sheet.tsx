@@ -2,6 +2,7 @@ import { useCategoryList } from "@homesum/api-client/categories.ts";
 import { usePickAndDismiss } from "@homesum/components/overlays/overlay-stack.tsx";
 import type { Category } from "@homesum/domain/categories/schemas.ts";
 import { withDescendants } from "@homesum/domain/categories/tree.ts";
+import { MinusIcon } from "phosphor-react-native/src/icons/Minus";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { CategorySearchSheet } from "./category-search-sheet.tsx";
@@ -18,9 +19,10 @@ export function ParentPickerSheet({ child, onPick }: ParentPickerSheetProps): Re
   return (
     <CategorySearchSheet
       title={t("editor.parent")}
-      nullTitle={t("editor.noParent")}
-      isSelectable={({ id, kind }) => kind === child.kind && !subtreeIds.has(id)}
-      selectedId={child.parentId}
+      nullOption={{ title: t("editor.noParent"), icon: MinusIcon }}
+      kind={child.kind}
+      excludedIds={subtreeIds}
+      isSelected={(categoryId) => categoryId === child.parentId}
       onPick={pickParent}
     />
   );

@@ -1,10 +1,25 @@
 import { CheckIcon } from "phosphor-react-native/src/icons/Check";
+import { CheckSquareIcon } from "phosphor-react-native/src/icons/CheckSquare";
+import { SquareIcon } from "phosphor-react-native/src/icons/Square";
 import type { ReactNode } from "react";
 import { Glyph } from "../text/glyph.tsx";
 import { ListRow, type ListRowProps } from "./list-row.tsx";
 
-/** A row of a picker, ticked when chosen. Give it the `checkbox` role where several can be. */
-export function OptionRow({ chosen, ...row }: ListRowProps & { chosen: boolean }): ReactNode {
-  const tick = chosen && <Glyph icon={CheckIcon} tone="accent" weight="bold" size={20} />;
-  return <ListRow role="radio" aria-checked={chosen} accessory={tick} {...row} />;
+type OptionRowProps = ListRowProps & { chosen: boolean };
+
+/** A picker row with a selection indicator. Pass `role="checkbox"` in a multi-select list. */
+export function OptionRow({ chosen, role = "radio", ...row }: OptionRowProps): ReactNode {
+  const indicator = <SelectionIndicator role={role} chosen={chosen} />;
+  return <ListRow role={role} aria-checked={chosen} accessory={indicator} {...row} />;
+}
+
+function SelectionIndicator({ role, chosen }: Pick<OptionRowProps, "role" | "chosen">): ReactNode {
+  if (role !== "checkbox") {
+    return chosen && <Glyph icon={CheckIcon} tone="accent" weight="bold" size={20} />;
+  }
+  return chosen ? (
+    <Glyph icon={CheckSquareIcon} tone="accent" weight="fill" size={24} />
+  ) : (
+    <Glyph icon={SquareIcon} tone="secondary" size={24} />
+  );
 }

@@ -8,6 +8,15 @@ import type { CustomChart } from "./schemas.ts";
 type Filters = Pick<CustomChart, "accountIds" | "categoryIds">;
 type Owned = Pick<EntryContext, "accounts" | "categories">;
 
+/** Null matches every id, and an empty list matches none. */
+export type IdFilter = string[] | null;
+
+/** Adds or removes `id`. Removing the last id resets the filter to null. */
+export function toggleFilterId(ids: IdFilter, id: string): IdFilter {
+  if (!ids?.includes(id)) return [...(ids ?? []), id];
+  return ids.length > 1 ? ids.filter((otherId) => otherId !== id) : null;
+}
+
 export function refuseUnknownIds(filters: Partial<Filters>, owned: Owned): void {
   for (const id of filters.accountIds ?? []) orNotFound(owned.accounts.get(id), "account");
   for (const id of filters.categoryIds ?? []) orNotFound(owned.categories.get(id), "category");

@@ -1,0 +1,1 @@
+export { CustomChartsScreen as default } from "../../../../src/custom-charts/custom-charts-screen.tsx";

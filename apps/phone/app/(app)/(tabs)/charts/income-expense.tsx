@@ -1,0 +1,1 @@
+export { IncomeExpenseScreen as default } from "../../../../src/reports/income-expense-screen.tsx";

@@ -1,0 +1,1 @@
+export { CategoryReportScreen as default } from "../../src/reports/category-report-screen.tsx";
