@@ -1,3 +1,4 @@
+import type { Icon } from "phosphor-react-native";
 import type { ReactNode } from "react";
 import { Row } from "../layout/flow.tsx";
 import { ActionButton } from "./action-button.tsx";
@@ -9,7 +10,8 @@ export function ChoiceChips<Value extends string>({
   labelOf,
   value,
   onChange,
-}: ChoiceProps<Value>): ReactNode {
+  icons,
+}: ChoiceProps<Value> & { icons?: Partial<Record<Value, Icon>> }): ReactNode {
   return (
     <Row wrap role="radiogroup" aria-label={label}>
       {options.map((option) => (
@@ -19,6 +21,7 @@ export function ChoiceChips<Value extends string>({
           role="radio"
           aria-checked={option === value}
           look={option === value ? "primary" : "soft"}
+          icon={icons?.[option]}
           label={labelOf(option)}
           onPress={() => onChange(option)}
         />

@@ -1,22 +1,20 @@
 import { type ReactNode, type Ref, useState } from "react";
-import { StyleSheet, TextInput, type TextInputProps, View } from "react-native";
+import { StyleSheet, TextInput, type TextInputProps, type TextStyle, View } from "react-native";
 import { Caption, Words } from "../text/words.tsx";
 import { useColors } from "../theme/colors.ts";
 import { TYPE, type TypeVariant } from "../theme/typography.ts";
 import { FieldFrame, type FieldNotes } from "./field-frame.tsx";
 
-/** The frame shows the focus, in place of the browser's ring. */
-export const { BARE_INPUT } = StyleSheet.create({
-  BARE_INPUT: {
-    padding: 0,
-    minWidth: 0,
-    outlineWidth: 0,
-    outlineStyle: "solid",
-  },
-});
+/** Removes the default padding and focus outline, because `FieldFrame` draws the focus. */
+export const BARE_INPUT: TextStyle = {
+  padding: 0,
+  minWidth: 0,
+  outlineWidth: 0,
+  outlineStyle: "solid",
+};
 
 export type TextBoxProps = FieldNotes &
-  Omit<TextInputProps, "onChange" | "onChangeText" | "onFocus" | "onBlur" | "style"> & {
+  Omit<TextInputProps, "onChange" | "onChangeText" | "onBlur" | "style"> & {
     label: string;
     value: string;
     onChange: (text: string) => void;
@@ -30,6 +28,7 @@ export function TextBox({
   error,
   hint,
   onChange,
+  onFocus,
   variant = "strong",
   suffix,
   ...input
@@ -46,7 +45,10 @@ export function TextBox({
           {...input}
           aria-label={label}
           onChangeText={onChange}
-          onFocus={() => setFocused(true)}
+          onFocus={(event) => {
+            setFocused(true);
+            onFocus?.(event);
+          }}
           onBlur={() => setFocused(false)}
           placeholderTextColor={colors.secondary}
           selectionColor={colors.accent}

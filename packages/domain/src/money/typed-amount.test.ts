@@ -1,9 +1,9 @@
 import fc from "fast-check";
 import { describe, expect, test } from "vitest";
-import { describeCurrency } from "../currencies/catalogue.ts";
+import { CATALOGUE, describeCurrency } from "../currencies/catalogue.ts";
 import { Exact } from "./decimal.ts";
 import { writeAmount, writeForEditing } from "./format.ts";
-import { readTypedAmount } from "./typed-amount.ts";
+import { findForeignCode, readTypedAmount } from "./typed-amount.ts";
 
 const US = { decimal: ".", group: "," };
 const GERMANY = { decimal: ",", group: "." };
@@ -95,4 +95,14 @@ test("a lone mark that could be grouping goes by the region", () => {
 
 test("a currency's own symbol may stand beside its amount", () => {
   expect(readTypedAmount("12,50 zł", GERMANY, "PLN")).toBe("12.5");
+});
+
+test.each(["50 USD", "usd 50", "50USD"])("%j is rejected in a VND field", (text) => {
+  expect(readTypedAmount(text, US, "VND")).toBeNull();
+  expect(findForeignCode(text, "VND")).toBe("USD");
+});
+
+test("every catalogued currency accepts its own code after the amount", () => {
+  const rejected = CATALOGUE.filter(({ code }) => readTypedAmount(`5 ${code}`, US, code) !== "5");
+  expect(rejected).toEqual([]);
 });

@@ -12,28 +12,40 @@ const CURRENCY_SIGN = /[A-Z]{0,2}[$£¥฿\u20a0-\u20c0]/;
 const WHOLE_PART = /^(\d*|[1-9]\d{0,2}( \d{3})+|[1-9]\d?( \d{2})+ \d{3})$/;
 
 /**
- * Reads an amount as people type or paste it, or gives null. Only a lone mark that could be
- * grouping (`25.000`) depends on the region. `currency` lets that currency's own symbols through.
+ * Parses typed or pasted `text`, or returns null. `region` decides only a lone mark that could be
+ * grouping (`25.000`). With `currency`, its symbols are accepted and other currency codes are not.
  */
 export function readTypedAmount(
   text: string,
   region: NumberMarks,
   currency?: string,
 ): DecimalText | null {
+  if (currency && findForeignCode(text, currency)) return null;
   const bare = withoutCurrency(withLatinDigits(text), currency).replace(/^\((.*)\)$/, "-$1");
   const [, sign, digits] = /^([-−–+]?)\s*(.*)$/.exec(bare) ?? [];
   if (!digits || !/\d/.test(digits)) return null;
 
   const spaced = digits.trim().replace(ONLY_GROUPING, " ");
-  const at = findDecimalMark(spaced, region);
-  const whole = at < 0 ? spaced : spaced.slice(0, at);
-  const fraction = at < 0 ? "" : spaced.slice(at + 1);
+  const markIndex = findDecimalMark(spaced, region);
+  const whole = markIndex < 0 ? spaced : spaced.slice(0, markIndex);
+  const fraction = markIndex < 0 ? "" : spaced.slice(markIndex + 1);
   const groupMarks = new Set(whole.replace(/\d/g, ""));
   if (groupMarks.size > 1 || !WHOLE_PART.test(whole.replace(/[.,]/g, " "))) return null;
   if (!/^\d*$/.test(fraction)) return null;
 
   const value = new Exact(`0${whole.replace(/\D/g, "")}.${fraction}`);
   return toText(sign && sign !== "+" ? value.neg() : value);
+}
+
+/** Returns the currency code in `text` that is not `currency`: "USD" for "50 USD" in a VND field. */
+export function findForeignCode(text: string, currency: string): string | undefined {
+  const ownNames = listCurrencyNames(currency);
+  const words = text.toUpperCase().match(/[A-Z]{2,12}/g) ?? [];
+  return words.find((word) => isCatalogued(word) && !ownNames.includes(word));
+}
+
+function listCurrencyNames(currency: string): string[] {
+  return [currency, ...symbolsOf(currency)].map((name) => name.toUpperCase());
 }
 
 function withLatinDigits(text: string): string {
@@ -49,10 +61,10 @@ function withLatinDigits(text: string): string {
 
 /** Other letters stay, so that `1.5k` is refused and not read as 1.5. */
 function withoutCurrency(text: string, currency: string | undefined): string {
-  const own = currency ? [currency, ...symbolsOf(currency)].map((name) => name.toUpperCase()) : [];
+  const ownNames = currency ? listCurrencyNames(currency) : [];
   const dropIfCurrency = (word: string): string => {
     const name = word.trim();
-    return /\D/.test(name) && (own.includes(name) || isCatalogued(name)) ? "" : word;
+    return /\D/.test(name) && (ownNames.includes(name) || isCatalogued(name)) ? "" : word;
   };
   return text
     .toUpperCase()
