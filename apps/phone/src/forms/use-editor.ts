@@ -15,6 +15,8 @@ type EditorOptions<Values, Request> = {
   /** Turns what is typed into a request, through the domain's schemas and rules, which throw a `Refusal`. */
   read: (values: Values) => Request;
   save: (request: Request) => Promise<unknown>;
+  /** Removed from the server's field names, for a request that nests the form's fields. */
+  fieldPrefix?: string;
 };
 
 export type FieldBinding<Value> = {
@@ -36,21 +38,23 @@ export type Editor<Values> = Submission & {
   field: <Name extends keyof Values & string>(name: Name) => FieldBinding<Values[Name]>;
   change: (changes: Partial<Values>) => void;
   isDirty: boolean;
+  submitCount: number;
 };
 
-/** A form that is checked by the server's own rules, saves once per tap, and keeps what was typed. */
+/** Form state with validation by `read`, one `save` in flight at a time, and values kept on failure. */
 export function useEditor<Values extends FieldValues, Request>({
   initial,
   read,
   save,
+  fieldPrefix = "",
 }: EditorOptions<Values, Request>): Editor<Values> {
   const [failure, setFailure] = useState<string>();
   const isBusy = useRef(false);
 
-  /** Problems with this form's fields go beside them, and any other above the Save button. */
-  function place(problems: Record<string, string>): FieldErrors<Values> {
+  /** Returns `problems` as field errors, and sets `failure` to the first that matches no field. */
+  function assignProblems(problems: Record<string, string>): FieldErrors<Values> {
     const entries = Object.entries(problems).map(
-      ([name, problem]) => [name, translateRefusal(problem)] as const,
+      ([name, problem]) => [name.replace(fieldPrefix, ""), translateRefusal(problem)] as const,
     );
     setFailure(entries.find(([name]) => !(name in initial))?.[1]);
     return Object.fromEntries(
@@ -58,23 +62,23 @@ export function useEditor<Values extends FieldValues, Request>({
     ) as FieldErrors<Values>;
   }
 
-  const [refused, setRefused] = useState<FieldErrors<Values>>();
+  const [serverErrors, setServerErrors] = useState<FieldErrors<Values>>();
   const form = useForm<Values>({
     defaultValues: initial as DefaultValues<Values>,
-    errors: refused,
+    errors: serverErrors,
     resolver(values) {
       try {
         read(values);
         return { values, errors: {} };
       } catch (error) {
         if (error instanceof Refusal)
-          return { values: {}, errors: place(error.fields ?? { form: error.message }) };
+          return { values: {}, errors: assignProblems(error.fields ?? { form: error.message }) };
         throw error;
       }
     },
   });
   const values = form.watch();
-  const { errors, isDirty, isSubmitting, isSubmitted } = form.formState;
+  const { errors, isDirty, isSubmitting, isSubmitted, submitCount } = form.formState;
 
   async function submit(): Promise<void> {
     if (isBusy.current) return;
@@ -84,7 +88,7 @@ export function useEditor<Values extends FieldValues, Request>({
       await form.handleSubmit((typed) => save(read(typed)))();
     } catch (error) {
       const fields = asFailure(error)?.fields ?? {};
-      if (Object.keys(fields).length > 0) setRefused(place(fields));
+      if (Object.keys(fields).length > 0) setServerErrors(assignProblems(fields));
       else setFailure(describeFailure(error));
     }
     isBusy.current = false;
@@ -103,6 +107,7 @@ export function useEditor<Values extends FieldValues, Request>({
     submit,
     failure,
     isDirty,
+    submitCount,
     isSaving: isSubmitting,
     field: (name) => ({
       value: values[name],

@@ -30,7 +30,7 @@ export function settleEntry<Given extends Entry>(
   if (hasNewRate(given, stored) && !context.isPro) throw needsPaidPlan("customRate");
 
   const entry = withImpliedAmount(given, context);
-  refuseProblems(entryProblems(entry, context, stored));
+  refuseProblems(findEntryProblems(entry, context, stored));
   return entry;
 }
 
@@ -51,7 +51,11 @@ export function withImpliedAmount<Given extends Entry>(entry: Given, context: En
   return from.currency === to.currency ? { ...entry, toAmount: entry.amount } : entry;
 }
 
-function entryProblems(entry: Entry, context: EntryContext, stored?: Entry): FieldProblems {
+export function findEntryProblems(
+  entry: Entry,
+  context: EntryContext,
+  stored?: Entry,
+): FieldProblems {
   const { currency } = accountOf(entry.accountId, context);
   return {
     amount: amountProblem(entry, currency),
