@@ -1,0 +1,1 @@
+export { SubscriptionsScreen as default } from "../../../../src/subscriptions/subscriptions-screen.tsx";

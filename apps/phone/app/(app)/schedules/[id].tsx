@@ -1,0 +1,1 @@
+export { EditScheduleScreen as default } from "../../../src/schedules/schedule-editor-screens.tsx";

@@ -1,0 +1,1 @@
+export { NewScheduleScreen as default } from "../../../src/schedules/schedule-editor-screens.tsx";

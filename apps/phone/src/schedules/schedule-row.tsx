@@ -1,0 +1,69 @@
+import { useUpdateSchedule } from "@homesum/api-client/schedules.ts";
+import { ToggleSwitch } from "@homesum/components/controls/toggle-switch.tsx";
+import { Touchable } from "@homesum/components/controls/touchable.tsx";
+import { Notice } from "@homesum/components/feedback/notice.tsx";
+import { Row } from "@homesum/components/layout/flow.tsx";
+import { writeDate } from "@homesum/domain/dates/plain-date.ts";
+import type { Schedule } from "@homesum/domain/schedules/schemas.ts";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { toastFailure } from "../shell/failure-words.ts";
+import { PaymentSummary, usePaymentTitle } from "./payment-summary.tsx";
+import { useScheduleLimit } from "./schedule-limit.ts";
+
+export function ScheduleRow({ schedule }: { schedule: Schedule }): ReactNode {
+  const { t } = useTranslation("schedules");
+  const { id, template, currency, frequency, status, due, waiting } = schedule;
+  const date = writeDate(schedule.nextDate);
+  // `nextDate` is not advanced while a schedule is paused.
+  const statusText =
+    status === "paused" ? t("status.paused") : t(due > 0 ? "status.due" : "status.next", { date });
+  return (
+    <View testID="schedule" style={{ paddingBottom: waiting ? 12 : 0 }}>
+      <Row>
+        <Touchable onPress={() => router.navigate(`/schedules/${id}`)} style={{ flex: 1 }}>
+          <PaymentSummary
+            payment={template}
+            currency={currency}
+            frequency={frequency}
+            statusText={statusText}
+          />
+        </Touchable>
+        <PauseSwitch schedule={schedule} />
+      </Row>
+      {waiting && (
+        <Notice kind="caution">
+          {t(`waiting.${waiting.reason}`, { currencies: waiting.currencies.join(", "), date })}
+        </Notice>
+      )}
+    </View>
+  );
+}
+
+function PauseSwitch({ schedule }: { schedule: Schedule }): ReactNode {
+  const { t } = useTranslation("schedules");
+  const title = usePaymentTitle(schedule.template);
+  const ensureScheduleAllowed = useScheduleLimit();
+  const updateMutation = useUpdateSchedule();
+  const status = updateMutation.isPending ? updateMutation.variables.body.status : schedule.status;
+
+  async function setActive(isActive: boolean): Promise<void> {
+    if (isActive && !(await ensureScheduleAllowed())) return;
+    updateMutation.mutate(
+      { id: schedule.id, body: { status: isActive ? "active" : "paused" } },
+      { onError: toastFailure },
+    );
+  }
+
+  return (
+    <ToggleSwitch
+      isLabelHidden
+      label={t("activeSwitch", { title })}
+      value={status === "active"}
+      disabled={updateMutation.isPending}
+      onChange={setActive}
+    />
+  );
+}
