@@ -1,7 +1,7 @@
 import { useAccountList, useSaveAccount } from "@homesum/api-client/accounts.ts";
 import { usePrimaryCurrency } from "@homesum/api-client/profile.ts";
 import { EMOJI_BY_KIND, leastUsedColor } from "@homesum/domain/accounts/looks.ts";
-import { accountProblems } from "@homesum/domain/accounts/rules.ts";
+import { accountProblems, negateIfCard } from "@homesum/domain/accounts/rules.ts";
 import {
   type Account,
   type AccountDraft,
@@ -26,17 +26,12 @@ type AccountForm = Editor<AccountValues> & {
   changeKind: (kind: AccountKind) => void;
 };
 
-/** A card's field holds what is owed, which is its balance with the sign turned. */
-function turnedForCard(kind: AccountKind, amount: DecimalText): DecimalText {
-  return kind === "card" ? toText(new Exact(amount).neg()) : amount;
-}
-
 export function useAccountForm(stored: Account | undefined, onSaved: () => void): AccountForm {
   const id = useRowId(stored);
   const today = useToday();
   const amounts = useTypedAmounts();
-  const saving = useSaveAccount();
-  const blank = {
+  const saveMutation = useSaveAccount();
+  const defaults = {
     name: "",
     kind: "bank" as AccountKind,
     currency: usePrimaryCurrency(),
@@ -44,12 +39,12 @@ export function useAccountForm(stored: Account | undefined, onSaved: () => void)
     emoji: EMOJI_BY_KIND.bank[0],
     color: leastUsedColor(useAccountList().data?.map((account) => account.color) ?? []),
   };
-  const { name, kind, currency, openingDate, emoji, color } = stored ?? blank;
-  const openingBalance = stored ? amounts.write(turnedForCard(kind, stored.openingBalance)) : "";
+  const { name, kind, currency, openingDate, emoji, color } = stored ?? defaults;
+  const openingBalance = stored ? amounts.write(negateIfCard(kind, stored.openingBalance)) : "";
 
-  function openingOf(values: AccountValues): DecimalText | null {
+  function parseOpeningBalance(values: AccountValues): DecimalText | null {
     const typed = amounts.read(values.openingBalance.trim() || "0", values.currency);
-    return typed && turnedForCard(values.kind, typed);
+    return typed && negateIfCard(values.kind, typed);
   }
 
   const editor = useEditor({
@@ -57,26 +52,26 @@ export function useAccountForm(stored: Account | undefined, onSaved: () => void)
     read(values) {
       const draft = parseOrRefuse(accountDraftSchema, {
         ...values,
-        openingBalance: openingOf(values) ?? "",
+        openingBalance: parseOpeningBalance(values) ?? "",
       });
       refuseProblems(accountProblems(draft, laterOf(today, openingDate)));
       return { ...draft, id };
     },
-    save: (draft) => saving.mutateAsync({ isNew: !stored, draft }).then(onSaved),
+    save: (draft) => saveMutation.mutateAsync({ isNew: !stored, draft }).then(onSaved),
   });
   const { values } = editor;
-  const opening = openingOf(values);
-  const moved = stored ? new Exact(stored.balance).minus(stored.openingBalance) : 0;
+  const opening = parseOpeningBalance(values);
+  const transactionTotal = stored ? new Exact(stored.balance).minus(stored.openingBalance) : 0;
 
   function changeKind(next: AccountKind): void {
-    const hasOwnEmoji = values.emoji !== EMOJI_BY_KIND[values.kind][0];
+    const hasCustomEmoji = values.emoji !== EMOJI_BY_KIND[values.kind][0];
     editor.change({
       kind: next,
-      ...(!hasOwnEmoji && { emoji: EMOJI_BY_KIND[next][0] }),
-      // Calling a stored account a card must not turn its money into a debt.
-      ...(stored && opening && { openingBalance: amounts.write(turnedForCard(next, opening)) }),
+      ...(!hasCustomEmoji && { emoji: EMOJI_BY_KIND[next][0] }),
+      // Changing `kind` to or from a card must preserve the sign of a stored opening balance.
+      ...(stored && opening && { openingBalance: amounts.write(negateIfCard(next, opening)) }),
     });
   }
 
-  return { ...editor, changeKind, balance: toText(new Exact(opening ?? 0).plus(moved)) };
+  return { ...editor, changeKind, balance: toText(new Exact(opening ?? 0).plus(transactionTotal)) };
 }

@@ -1,37 +1,45 @@
+import { truncatePages } from "@homesum/api-client/transaction-list.ts";
 import type { DehydratedState, InfiniteData } from "@tanstack/react-query";
 import type { PersistedClient } from "@tanstack/react-query-persist-client";
 
 type CachedQuery = DehydratedState["queries"][number];
 
 /** Android cannot read back a stored value of over 2 MB. */
-const MOST_CHARACTERS = 1_000_000;
-const PAGES_KEPT = 2;
+const MAX_SERIALIZED_LENGTH = 1_000_000;
+const PERSISTED_PAGE_COUNT = 1;
 
-/** The cache as text of a bounded size: what Home needs first, then the rest from the newest. */
+/** Serializes queries in order of priority, and skips those that exceed `MAX_SERIALIZED_LENGTH`. */
 export function packCache(client: PersistedClient): string {
-  const rank = (query: CachedQuery): number =>
-    query.meta?.offline === "first" ? Number.MAX_VALUE : query.state.dataUpdatedAt;
+  const candidates = client.clientState.queries
+    .map(toPersistedQuery)
+    .sort((a, b) => getPriority(b) - getPriority(a));
   const queries: CachedQuery[] = [];
-  let room = MOST_CHARACTERS;
-  for (const query of client.clientState.queries.map(trimmed).sort((a, b) => rank(b) - rank(a))) {
-    const size = JSON.stringify(query).length;
-    if (size > room) continue;
+  let remainingLength = MAX_SERIALIZED_LENGTH;
+  for (const query of candidates) {
+    const { length } = JSON.stringify(query);
+    if (length > remainingLength) continue;
     queries.push(query);
-    room -= size;
+    remainingLength -= length;
   }
   return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
 }
 
-function trimmed(query: CachedQuery): CachedQuery {
-  const { pages, pageParams } = query.state.data as Partial<InfiniteData<unknown>>;
-  const data = pages
-    ? { pages: pages.slice(0, PAGES_KEPT), pageParams: pageParams?.slice(0, PAGES_KEPT) }
-    : query.state.data;
+/** Home's queries rank highest, then the most recently updated. */
+function getPriority({ meta, state }: CachedQuery): number {
+  return meta?.offline === "first" ? Number.MAX_VALUE : state.dataUpdatedAt;
+}
+
+function isPaginated(data: unknown): data is InfiniteData<unknown> {
+  return typeof data === "object" && data !== null && "pages" in data;
+}
+
+function toPersistedQuery(query: CachedQuery): CachedQuery {
+  const { data } = query.state;
   return {
     ...query,
     state: {
       ...query.state,
-      data,
+      data: isPaginated(data) ? truncatePages(data, PERSISTED_PAGE_COUNT) : data,
       status: "success",
       error: null,
       fetchFailureReason: null,

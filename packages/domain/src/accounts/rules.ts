@@ -1,8 +1,14 @@
 import { conflict, type FieldProblems } from "../api/refusal.ts";
 import type { PlainDate } from "../dates/plain-date.ts";
 import { decimalsProblem } from "../money/amount-rules.ts";
-import { Exact, signOf } from "../money/decimal.ts";
-import type { Account, AccountChanges, AccountDraft, AccountUsage } from "./schemas.ts";
+import { type DecimalText, Exact, signOf, toText } from "../money/decimal.ts";
+import type {
+  Account,
+  AccountChanges,
+  AccountDraft,
+  AccountKind,
+  AccountUsage,
+} from "./schemas.ts";
 
 export function accountProblems(account: AccountDraft, today: PlainDate): FieldProblems {
   const { kind, currency, openingBalance, openingDate = today } = account;
@@ -13,6 +19,11 @@ export function accountProblems(account: AccountDraft, today: PlainDate): FieldP
       : decimalsProblem(openingBalance, currency),
     openingDate: openingDate > today ? "Choose today or an earlier day." : undefined,
   };
+}
+
+/** Converts between a card's balance and its amount owed. Other kinds keep `amount` unchanged. */
+export function negateIfCard(kind: AccountKind, amount: DecimalText): DecimalText {
+  return kind === "card" ? toText(new Exact(amount).neg()) : amount;
 }
 
 export function isCurrencyLocked(usage: AccountUsage): boolean {

@@ -1,0 +1,1 @@
+export { ArchivedAccountsScreen as default } from "../../../src/accounts/archived-accounts-screen.tsx";

@@ -1,0 +1,99 @@
+import { useAccountList } from "@homesum/api-client/accounts.ts";
+import { useGoalList } from "@homesum/api-client/goals.ts";
+import { ActionButton } from "@homesum/components/controls/action-button.tsx";
+import { BlankState } from "@homesum/components/feedback/blank-state.tsx";
+import { useFigureText } from "@homesum/components/figures/figure-text.ts";
+import { Column, Row } from "@homesum/components/layout/flow.tsx";
+import { Screen } from "@homesum/components/layout/screen.tsx";
+import { Section } from "@homesum/components/layout/section.tsx";
+import { Tile } from "@homesum/components/layout/tile.tsx";
+import { Caption, Words } from "@homesum/components/text/words.tsx";
+import type { Goal } from "@homesum/domain/goals/schemas.ts";
+import { PlusIcon } from "phosphor-react-native/src/icons/Plus";
+import { TargetIcon } from "phosphor-react-native/src/icons/Target";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { useAddAccount } from "../accounts/add-account.tsx";
+import { Loaded } from "../shell/loaded.tsx";
+import { useRefresh } from "../shell/refresh.ts";
+import { SectionTabs } from "../shell/section-tabs.tsx";
+import { useAddGoal } from "./add-goal.tsx";
+import { GoalCard } from "./goal-card.tsx";
+
+export function GoalsScreen(): ReactNode {
+  return (
+    <Screen bar={<SectionTabs tab="planning" current="goals" />} onRefresh={useRefresh()}>
+      <Loaded reading={useGoalList()}>
+        {(goals) => (goals.length > 0 ? <GoalList goals={goals} /> : <GoalsEmptyState />)}
+      </Loaded>
+    </Screen>
+  );
+}
+
+function GoalList({ goals }: { goals: Goal[] }): ReactNode {
+  const { t } = useTranslation("goals");
+  const addGoal = useAddGoal();
+  return (
+    <>
+      <Column style={{ marginVertical: -12 }}>
+        <Section
+          title={t("title")}
+          aside={
+            <ActionButton
+              compact
+              look="link"
+              icon={PlusIcon}
+              label={t("add")}
+              onPress={() => addGoal()}
+            />
+          }
+        />
+      </Column>
+      {goals.map((goal) => (
+        <GoalCard key={goal.id} goal={goal} heading={<GoalHeading goal={goal} />} />
+      ))}
+    </>
+  );
+}
+
+function GoalHeading({ goal: { account, target } }: { goal: Goal }): ReactNode {
+  const { t } = useTranslation("goals");
+  const figureText = useFigureText();
+  const { name, balance, currency } = account;
+  return (
+    <Row gap={12}>
+      <Tile emoji={account.emoji} color={account.color} />
+      <Column gap={2} style={{ flex: 1 }}>
+        <Words variant="strong">{account.archived ? t("archivedAccount", { name }) : name}</Words>
+        <Caption>
+          {t("balanceOfTarget", {
+            balance: figureText.amount(balance, currency, { bare: true }),
+            target: figureText.amount(target, currency),
+          })}
+        </Caption>
+      </Column>
+    </Row>
+  );
+}
+
+function GoalsEmptyState(): ReactNode {
+  const { t } = useTranslation("goals", { keyPrefix: "empty" });
+  const addGoal = useAddGoal();
+  const addAccount = useAddAccount();
+  return (
+    <Loaded reading={useAccountList()}>
+      {(accounts) => (
+        <BlankState
+          icon={TargetIcon}
+          title={t("title")}
+          message={t("message")}
+          action={
+            accounts.some(({ archived }) => !archived)
+              ? { label: t("addGoal"), onPress: () => addGoal() }
+              : { label: t("addAccount"), onPress: addAccount }
+          }
+        />
+      )}
+    </Loaded>
+  );
+}
