@@ -11,7 +11,7 @@ import { prepareDevDatabase } from "./dev-database.ts";
 import { runExpo } from "./expo-cli.ts";
 import { localReceipts } from "./local-receipts.ts";
 import { keepSampleRates } from "./sample-rates.ts";
-import { terminalMailer } from "./terminal-senders.ts";
+import { terminalMailer, terminalPushSender } from "./terminal-senders.ts";
 
 const SAMPLE_CHECK_MS = 500;
 
@@ -38,6 +38,7 @@ async function develop(onLan: boolean): Promise<void> {
     clock: () => new Date(),
     log: newLogger("warn"),
     mailer: terminalMailer,
+    pushSender: terminalPushSender,
     receiptVerifier: localReceipts,
   });
   await keepSampleRates(runtime);

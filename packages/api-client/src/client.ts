@@ -18,7 +18,11 @@ export type ApiAddress = {
   adapter?: AxiosAdapter;
 };
 
-type SignedIn = { token: string; onUnauthorized: () => void };
+type SignedIn = { token: string; onUnauthorized?: () => void };
+
+export function getAuthHeaders(token: string): Record<string, string> {
+  return { Authorization: `Bearer ${token}` };
+}
 
 export function connectApi({ url, adapter }: ApiAddress, session?: SignedIn): CallApi {
   const http = axios.create({
@@ -26,16 +30,16 @@ export function connectApi({ url, adapter }: ApiAddress, session?: SignedIn): Ca
     adapter,
     timeout: TIMEOUT_MS,
     transitional: { clarifyTimeoutError: true },
-    headers: session && { Authorization: `Bearer ${session.token}` },
+    headers: session && getAuthHeaders(session.token),
   });
   return async ({ method, path }, request) => {
     const { id = "", query, body } = request as RawRequest;
     try {
-      const address = path.replace(":id", encodeURIComponent(id));
-      return (await http.request({ method, url: address, params: query, data: body })).data;
+      const requestPath = path.replace(":id", encodeURIComponent(id));
+      return (await http.request({ method, url: requestPath, params: query, data: body })).data;
     } catch (error) {
       const failure = new ApiFailure(error as AxiosError);
-      if (failure.status === 401) session?.onUnauthorized();
+      if (failure.status === 401) session?.onUnauthorized?.();
       throw failure;
     }
   };

@@ -8,7 +8,7 @@ import { RATE_BASE } from "@homesum/domain/rates/schemas.ts";
 import { useMutation, useQueryClient } from "@tanstack/react-query";
 import { useApi } from "./client.ts";
 import { keyOf, type Reading, useRead } from "./reading.ts";
-import type { Writing } from "./writing.ts";
+import { useWrite, type Writing } from "./writing.ts";
 
 const PROFILE_KEY = keyOf(profileEndpoints.read, {});
 
@@ -30,6 +30,10 @@ export function useProfileMutation<E extends Endpoint & { reply: typeof profileS
 
 export function useUpdateProfile(): Writing<typeof profileEndpoints.update> {
   return useProfileMutation(profileEndpoints.update);
+}
+
+export function useDeleteProfile(): Writing<typeof profileEndpoints.remove> {
+  return useWrite(profileEndpoints.remove);
 }
 
 /** For figures that the app works out. A figure from the server shows under its own reply's currency. */

@@ -1,6 +1,8 @@
 import type { ApiAddress } from "@homesum/api-client/client.ts";
 import { createContext, useContext } from "react";
 import type { BillingService } from "./billing-service.ts";
+import type { FileShareService } from "./file-share-service.ts";
+import type { IdentityService } from "./identity-service.ts";
 import type { PushService } from "./push-service.ts";
 
 /** Holds the session out of other apps' reach. */
@@ -15,6 +17,9 @@ export type PhoneServices = {
   api: ApiAddress;
   clock: () => Date;
   secrets: SecretStore;
+  fileShare: FileShareService;
+  /** The configured sign-in providers, in display order. */
+  identities?: IdentityService[];
   /** If undefined, the Paywall reports that purchases are unavailable. */
   billing?: BillingService;
   /** If undefined, alerts are disabled. */

@@ -1,6 +1,6 @@
 import type { Session } from "@homesum/domain/sign-in/schemas.ts";
 import { create } from "zustand";
-import type { SecretStore } from "../platform/services.ts";
+import type { PhoneServices, SecretStore } from "../platform/services.ts";
 import { forgetPreferences } from "../preferences/preferences.ts";
 import { eraseOfflineCache } from "./offline-cache.ts";
 
@@ -21,9 +21,9 @@ export async function beginSession(
   useSession.setState({ current });
 }
 
-/** Leaves nothing of the user's on the device. */
-export async function forgetSession(secrets: SecretStore): Promise<void> {
+/** Deletes the session token, preferences, offline cache and exported files from the device. */
+export async function forgetSession({ secrets, fileShare }: PhoneServices): Promise<void> {
   useSession.setState({ current: null });
   forgetPreferences();
-  await Promise.all([secrets.erase(), eraseOfflineCache()]);
+  await Promise.all([secrets.erase(), eraseOfflineCache(), fileShare.deleteLocalCopies()]);
 }

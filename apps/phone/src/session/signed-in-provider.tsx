@@ -8,7 +8,7 @@ import { useServices } from "../platform/services.ts";
 import { offlineCacheOf } from "./offline-cache.ts";
 import { type DeviceSession, forgetSession, useSession } from "./session.ts";
 
-/** One user's connection and cache. Both end with the session. */
+/** Provides the API client and the query cache for the lifetime of `session`. */
 export function SignedInProvider({
   session,
   children,
@@ -16,15 +16,15 @@ export function SignedInProvider({
   session: DeviceSession;
   children: ReactNode;
 }): ReactNode {
-  const { api, secrets } = useServices();
+  const services = useServices();
   const [{ call, client, cache }] = useState(() => {
     const isCurrent = (): boolean => useSession.getState().current === session;
     const onUnauthorized = (): void => {
-      if (isCurrent()) void forgetSession(secrets);
+      if (isCurrent()) void forgetSession(services);
     };
     return {
       call: retryAfterUpgrade(
-        connectApi(api, { token: session.token, onUnauthorized }),
+        connectApi(services.api, { token: session.token, onUnauthorized }),
         presentPaywall,
       ),
       client: newQueryClient(),

@@ -6,12 +6,12 @@ import { COLUMN_WIDTH } from "@homesum/components/theme/metrics.ts";
 import { useLocales } from "expo-localization";
 import { DefaultTheme, ThemeProvider } from "expo-router";
 import { StatusBar } from "expo-status-bar";
-import { type ReactNode, useMemo } from "react";
-import { StyleSheet, useColorScheme, View } from "react-native";
+import { type ReactNode, useEffect, useMemo } from "react";
+import { Appearance, Platform, StyleSheet, useColorScheme, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { usePreferences } from "../preferences/preferences.ts";
 
-/** The theme, the region's number marks, and the column that the app is drawn in. */
+/** Provides the theme and the locale's number separators, and centers `children` in a column. */
 export function AppFrame({ children }: { children: ReactNode }): ReactNode {
   const appearance = usePreferences((preferences) => preferences.appearance);
   const hidden = usePreferences((preferences) => preferences.amountsHidden);
@@ -22,6 +22,11 @@ export function AppFrame({ children }: { children: ReactNode }): ReactNode {
     () => ({ ...DefaultTheme, dark, colors: { ...DefaultTheme.colors, background: colors.page } }),
     [dark, colors],
   );
+  useEffect(() => {
+    // Applies `appearance` to native UI, such as the keyboard. react-native-web lacks this method.
+    if (Platform.OS !== "web")
+      Appearance.setColorScheme(appearance === "system" ? "unspecified" : appearance);
+  }, [appearance]);
 
   const [{ decimalSeparator, digitGroupingSeparator }] = useLocales();
   const figures = useMemo(

@@ -7,19 +7,25 @@ import { useTranslation } from "react-i18next";
 import { SaveButton } from "../forms/save-button.tsx";
 import { useEditor } from "../forms/use-editor.ts";
 
-export function EmailStep({ onSend }: { onSend: (email: string) => Promise<void> }): ReactNode {
+type EmailStepProps = {
+  purpose: "signIn" | "confirm";
+  initialEmail?: string | null;
+  onSend: (email: string) => Promise<void>;
+};
+
+export function EmailStep({ purpose, initialEmail, onSend }: EmailStepProps): ReactNode {
   const { t } = useTranslation("signIn", { keyPrefix: "email" });
   const editor = useEditor({
-    initial: { email: "" },
+    initial: { email: initialEmail ?? "" },
     read: (values) => parseOrRefuse(codeRequestSchema, values).email,
     save: onSend,
   });
   return (
     <>
       <Words role="heading" variant="title">
-        {t("title")}
+        {t(`${purpose}.title`)}
       </Words>
-      <Words tone="secondary">{t("message")}</Words>
+      <Words tone="secondary">{t(`${purpose}.message`)}</Words>
       <TextBox
         label={t("field")}
         {...editor.field("email")}
