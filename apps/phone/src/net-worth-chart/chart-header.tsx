@@ -18,7 +18,7 @@ import { PlaceholderDimmer } from "./placeholder-dimmer.tsx";
 import { useScrubbedIndex } from "./scrubbed-index.ts";
 
 /** The height with a total, so that the controls below do not move when there is none. */
-const MIN_HEIGHT = 100;
+const MIN_HEIGHT = 110;
 
 /** Shows the scrubbed point, or else the last one. */
 export function ChartHeader({ seriesQuery }: { seriesQuery: Reading<NetWorthSeries> }): ReactNode {
@@ -26,7 +26,7 @@ export function ChartHeader({ seriesQuery }: { seriesQuery: Reading<NetWorthSeri
   const today = useToday();
   const isOnline = useIsOnline();
   const scrubbedIndex = useScrubbedIndex();
-  const [measuredHeight, setMeasuredHeight] = useState<number>();
+  const [measuredHeight, setMeasuredHeight] = useState(MIN_HEIGHT);
 
   const { data: series, error, isPending, isFetching, isPlaceholderData } = seriesQuery;
   const point = series && summarizePoint(series, scrubbedIndex ?? series.dates.length - 1);
@@ -45,13 +45,13 @@ export function ChartHeader({ seriesQuery }: { seriesQuery: Reading<NetWorthSeri
   }
 
   const isOffline = !isOnline || asFailure(error)?.kind === "offline";
-  // A longer figure can shrink or wrap, which would move the chart under the finger.
-  const fixedHeight = scrubbedIndex === null ? undefined : measuredHeight;
+  // A figure's height varies with its length. Never shrinking mid-scrub keeps the chart steady.
+  const minHeight = scrubbedIndex === null ? MIN_HEIGHT : measuredHeight;
   return (
     <PlaceholderDimmer isActive={isPlaceholderData}>
       <View
         onLayout={({ nativeEvent }) => setMeasuredHeight(nativeEvent.layout.height)}
-        style={{ minHeight: MIN_HEIGHT, height: fixedHeight }}
+        style={{ minHeight, justifyContent: "space-between" }}
       >
         <Row wrap style={{ minHeight: 18 }}>
           <Words testID="chart-date" variant="overline" tone="secondary">

@@ -23,12 +23,18 @@ const TICK_INTERVALS: TickInterval[] = [
 ];
 const MAX_INTERVAL_COUNT = 7;
 const LABEL_PADDING = 4;
+/** How far a label's box may extend past the chart, into the padding of its card. */
+const MAX_OVERHANG = 10;
 
-/** Returns the densest regular ticks for the ascending `dates` whose labels do not overlap. */
+/**
+ * Returns the densest regular ticks for the ascending `dates` whose labels do not overlap.
+ * `chartWidth` includes any space to the right of the plot.
+ */
 export function computeDateTicks(
   dates: readonly PlainDate[],
   grouping: Grouping,
   plotWidth: number,
+  chartWidth: number = plotWidth,
 ): DateTick[] {
   const [from, to] = [dates[0], dates.at(-1)];
   if (!from || !to) return [];
@@ -37,7 +43,8 @@ export function computeDateTicks(
   function createTick(date: PlainDate, unit: Grouping): DateTick {
     const label = formatTickDate(date, unit);
     const width = estimateLabelWidth(label) + LABEL_PADDING;
-    return { date, label, width, left: clamp(getX(date) - width / 2, 0, plotWidth - width) };
+    const left = clamp(getX(date) - width / 2, -MAX_OVERHANG, chartWidth + MAX_OVERHANG - width);
+    return { date, label, left, width };
   }
 
   for (const interval of TICK_INTERVALS) {
@@ -48,6 +55,8 @@ export function computeDateTicks(
     const ticks = tickDates
       .filter((date) => date >= from)
       .map((date) => createTick(date, interval.unit));
+    // The last period can be only days long, which puts its point next to the previous one.
+    if (grouping !== "day" && hasOverlap(ticks.slice(-2))) ticks.pop();
     if (ticks.length > 0 && !hasOverlap(ticks)) return ticks;
   }
   return [createTick(to, grouping)];

@@ -1,4 +1,4 @@
-/** Axis labels are positioned absolutely, so the system text size may scale them only this far. */
+/** A plot's height is fixed, so the system text size may scale its labels only this far. */
 export const MAX_LABEL_SCALE = 1.25;
 
 /** Upper bounds in points, for the `axis` text variant at `MAX_LABEL_SCALE`. */

@@ -7,6 +7,7 @@ import { Row } from "../layout/flow.tsx";
 import { Caption } from "../text/words.tsx";
 import { useColors } from "../theme/colors.ts";
 import { ChartTooltip } from "./chart-tooltip.tsx";
+import { MAX_LABEL_SCALE } from "./label-metrics.ts";
 import { findCautionNote, type LineChartData } from "./line-chart-data.ts";
 import { type LineLayout, PLOT_HEIGHT } from "./line-layout.ts";
 import { SeriesSwatch } from "./series-swatch.tsx";
@@ -21,11 +22,12 @@ export function LineCursor({ data, layout, index }: LineCursorProps): ReactNode 
   const date = data.dates[index];
   const x = layout.xPositions[index];
   if (date === undefined || x === undefined) return null;
+  const seriesBackToFront = [...layout.series].reverse();
   const note = findCautionNote(data, index);
   return (
     <View aria-hidden style={styles.cursor}>
       <View style={[styles.crosshair, { left: x, backgroundColor: colors.secondary }]} />
-      {layout.series.map(({ label, tone, points }) => (
+      {seriesBackToFront.map(({ label, tone, points }) => (
         <View
           key={label}
           testID="chart-marker"
@@ -36,15 +38,28 @@ export function LineCursor({ data, layout, index }: LineCursorProps): ReactNode 
           ]}
         />
       ))}
-      <ChartTooltip anchorX={x} chartWidth={layout.chartWidth}>
-        <Caption>{writeDate(date, data.datePattern)}</Caption>
+      <ChartTooltip
+        anchorX={x}
+        anchorY={layout.series[0]?.points[index]?.y}
+        chartWidth={layout.chartWidth}
+      >
+        <Caption mostGrowth={MAX_LABEL_SCALE}>{writeDate(date, data.datePattern)}</Caption>
         {data.series.map(({ label, tone, variant, values }) => (
           <Row key={label} gap={6}>
             {data.series.length > 1 && <SeriesSwatch tone={tone} variant={variant} />}
-            <Figure amount={values[index] ?? ZERO} currency={data.currency} tone="text" />
+            <Figure
+              amount={values[index] ?? ZERO}
+              currency={data.currency}
+              tone="text"
+              mostGrowth={MAX_LABEL_SCALE}
+            />
           </Row>
         ))}
-        {note ? <Caption tone="caution">{note}</Caption> : null}
+        {note ? (
+          <Caption mostGrowth={MAX_LABEL_SCALE} tone="caution">
+            {note}
+          </Caption>
+        ) : null}
       </ChartTooltip>
     </View>
   );

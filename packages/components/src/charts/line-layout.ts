@@ -62,7 +62,7 @@ export function computeLineLayout(
       label: labels[index],
       isZero: tick.isZero(),
     })),
-    dateTicks: computeDateTicks(data.dates, data.grouping, plotWidth),
+    dateTicks: computeDateTicks(data.dates, data.grouping, plotWidth, chartWidth),
     cautionBands: (data.cautionSpans ?? []).map(({ firstIndex, lastIndex }) => ({
       left: getBoundaryX(firstIndex),
       width: getBoundaryX(lastIndex + 1) - getBoundaryX(firstIndex),

@@ -6,7 +6,7 @@ import type { LineChartData } from "./line-chart-data.ts";
 import { LineCursor } from "./line-cursor.tsx";
 import { useLineDescriptions } from "./line-descriptions.ts";
 import type { LineLayout } from "./line-layout.ts";
-import { clamp } from "./scales.ts";
+import { clamp, findNearestIndex } from "./scales.ts";
 import { createScrubGesture } from "./scrub-gesture.ts";
 
 type LineScrubberProps = {
@@ -46,10 +46,21 @@ export function LineScrubber({ data, layout, onScrub }: LineScrubberProps): Reac
         })}
         aria-valuetext={describePoint(currentIndex)}
         onBlur={() => setSelectedIndex(null)}
-        style={StyleSheet.absoluteFill}
+        onPointerMove={({ nativeEvent: { pointerType, offsetX } }) => {
+          if (pointerType === "mouse")
+            setSelectedIndex(findNearestIndex(layout.xPositions, offsetX));
+        }}
+        onPointerLeave={({ nativeEvent: { pointerType } }) => {
+          if (pointerType === "mouse") setSelectedIndex(null);
+        }}
+        style={styles.scrubber}
       >
         {selectedIndex !== null && <LineCursor data={data} layout={layout} index={selectedIndex} />}
       </View>
     </GestureDetector>
   );
 }
+
+const styles = StyleSheet.create({
+  scrubber: { position: "absolute", inset: 0, outlineOffset: 8 },
+});

@@ -14,9 +14,9 @@ const DESELECT_DISTANCE = 12;
 const LONG_PRESS_MS = 200;
 
 /**
- * Selects the index of the nearest of `xPositions`. A horizontal drag, a long press and a mouse
- * hover select while they last. A tap selects until the next tap on the same point. A vertical drag
- * fails every gesture here, which leaves it to the enclosing scroll view.
+ * Selects the index of the nearest of `xPositions`. A horizontal drag or a long press selects while
+ * it lasts. A tap selects until the next tap on the same point. A vertical drag fails all three
+ * gestures, which leaves it to the enclosing scroll view.
  */
 export function createScrubGesture(
   xPositions: readonly number[],
@@ -54,18 +54,10 @@ export function createScrubGesture(
   const tap = Gesture.Tap()
     .runOnJS(true)
     .maxDistance(DRAG_THRESHOLD)
-    .onStart((event) => (isMouse(event) ? selectNearest(event) : toggleNearest(event)));
-  const hover = Gesture.Hover()
-    .runOnJS(true)
-    .onUpdate((event) => {
-      if (isMouse(event)) selectNearest(event);
-    })
-    .onEnd((event) => {
-      if (isMouse(event)) clearSelection();
+    .onStart((event) => {
+      // Hovering has already selected the point under a mouse, so a click must not toggle it.
+      if (event.pointerType === PointerType.MOUSE) selectNearest(event);
+      else toggleNearest(event);
     });
-  return Gesture.Simultaneous(hover, Gesture.Race(drag, longPress, tap));
-}
-
-function isMouse({ pointerType }: { pointerType: PointerType }): boolean {
-  return pointerType === PointerType.MOUSE;
+  return Gesture.Race(drag, longPress, tap);
 }

@@ -1,10 +1,15 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Row } from "../layout/flow.tsx";
 import { Words } from "../text/words.tsx";
 import { useColors } from "../theme/colors.ts";
 import type { ChoiceProps } from "./choice.ts";
 import { Touchable } from "./touchable.tsx";
+
+/** In points. On a narrower window, three tabs need the smaller text variant to fit on one line. */
+const MIN_REGULAR_WIDTH = 360;
+/** The bar never scrolls away, so larger text would take most of a small screen. */
+const MAX_TEXT_SCALE = 1.3;
 
 /** The sections of a tab, as a screen's `bar`. */
 export function HeaderTabs<Value extends string>({
@@ -15,17 +20,22 @@ export function HeaderTabs<Value extends string>({
   onChange,
 }: ChoiceProps<Value>): ReactNode {
   const colors = useColors();
+  const variant = useWindowDimensions().width < MIN_REGULAR_WIDTH ? "control" : "strong";
   return (
-    <Row wrap gap={0} role="tablist" aria-label={label} style={{ paddingLeft: 13, paddingTop: 8 }}>
+    <Row gap={0} role="tablist" aria-label={label} style={styles.bar}>
       {options.map((option) => (
         <Touchable
           key={option}
           role="tab"
           aria-selected={option === value}
           onPress={() => onChange(option)}
-          style={{ paddingHorizontal: 7, gap: 6 }}
+          style={styles.tab}
         >
-          <Words variant="strong" tone={option === value ? "text" : "secondary"}>
+          <Words
+            variant={variant}
+            mostGrowth={MAX_TEXT_SCALE}
+            tone={option === value ? "text" : "secondary"}
+          >
             {labelOf(option)}
           </Words>
           <View
@@ -36,3 +46,8 @@ export function HeaderTabs<Value extends string>({
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  bar: { alignItems: "flex-end", paddingLeft: 13, paddingRight: 4, paddingTop: 8 },
+  tab: { flexShrink: 1, paddingHorizontal: 7, gap: 6 },
+});

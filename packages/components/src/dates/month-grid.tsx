@@ -16,7 +16,7 @@ import { CaretLeftIcon } from "phosphor-react-native/src/icons/CaretLeft";
 import { CaretRightIcon } from "phosphor-react-native/src/icons/CaretRight";
 import { createContext, type ReactNode, useContext } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Calendar, type DateData } from "react-native-calendars";
 import { IconAction } from "../controls/icon-action.tsx";
 import { Touchable } from "../controls/touchable.tsx";
@@ -104,25 +104,33 @@ function Day({ date: day, state }: { date?: DateData; state?: string }): ReactNo
   if (!grid || !day) return null;
   const { chosen, latest = LAST_DATE, onPick } = grid;
   const date = day.dateString as PlainDate;
-  const isEnd = date === chosen.from || date === chosen.to;
-  const isInside = date > chosen.from && date < chosen.to;
-  const plainTone = state === "disabled" ? "secondary" : "text";
+  const isBound = date === chosen.from || date === chosen.to;
+  const isInRange = date >= chosen.from && date <= chosen.to;
+  const isInAdjacentMonth = state === "disabled";
+  const unselectedTone = isInAdjacentMonth ? "secondary" : "text";
   return (
     <Touchable
       role="radio"
-      aria-checked={isEnd}
+      aria-checked={isBound}
       aria-label={writeDate(date, "d MMMM yyyy")}
       disabled={date > latest || date < FIRST_DATE}
       onPress={() => onPick(date)}
-      style={[
-        { minWidth: 0, alignSelf: "stretch" },
-        isInside && { backgroundColor: colors.soft },
-        isEnd && { backgroundColor: colors.accent, borderRadius: RADIUS.field },
-      ]}
+      style={styles.day}
     >
+      {isInRange && (
+        <View
+          style={[
+            StyleSheet.absoluteFill,
+            { backgroundColor: colors.soft },
+            date === chosen.from && { left: "50%" },
+            date === chosen.to && { right: "50%" },
+          ]}
+        />
+      )}
+      {isBound && <View style={[styles.bound, { backgroundColor: colors.accent }]} />}
       <Words
-        variant={state === "disabled" ? "body" : "strong"}
-        tone={isEnd ? "onAccent" : plainTone}
+        variant={isInAdjacentMonth ? "body" : "strong"}
+        tone={isBound ? "onAccent" : unselectedTone}
         align="center"
         mostGrowth={2}
       >
@@ -131,3 +139,8 @@ function Day({ date: day, state }: { date?: DateData; state?: string }): ReactNo
     </Touchable>
   );
 }
+
+const styles = StyleSheet.create({
+  day: { minWidth: 0, alignSelf: "stretch" },
+  bound: { position: "absolute", inset: 0, borderRadius: RADIUS.field },
+});

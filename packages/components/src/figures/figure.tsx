@@ -14,7 +14,7 @@ const VARIANTS = {
 const TONE_OF_SIGN: Record<string, Tone> = { "+": "accent", "−": "loss" };
 
 type FigureProps = FigureStyle &
-  Pick<WordsProps, "tone" | "align" | "testID"> & {
+  Pick<WordsProps, "tone" | "align" | "mostGrowth" | "testID"> & {
     amount: Exact | DecimalText;
     currency: string;
     size?: keyof typeof VARIANTS | "hero";
@@ -27,27 +27,29 @@ export function Figure({
   size = "row",
   tone,
   align,
+  mostGrowth,
   testID,
   ...style
 }: FigureProps): ReactNode {
-  const write = useFigureText();
+  const figureText = useFigureText();
   if (size === "hero") {
-    const digits = write.amount(amount, currency, { ...style, bare: true });
+    const digits = figureText.amount(amount, currency, { ...style, bare: true });
     return (
       <HeroDigits
         digits={digits}
-        decimalMark={write.marks.decimal}
+        decimalMark={figureText.marks.decimal}
         code={currency}
         testID={testID}
       />
     );
   }
-  const text = write.amount(amount, currency, style);
+  const text = figureText.amount(amount, currency, style);
   return (
     <Words
       variant={VARIANTS[size]}
       tone={tone ?? TONE_OF_SIGN[text.charAt(0)]}
       align={align}
+      mostGrowth={mostGrowth}
       testID={testID}
     >
       {text}
