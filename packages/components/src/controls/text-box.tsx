@@ -6,12 +6,9 @@ import { TYPE, type TypeVariant } from "../theme/typography.ts";
 import { FieldFrame, type FieldNotes } from "./field-frame.tsx";
 
 /** Removes the default padding and focus outline, because `FieldFrame` draws the focus. */
-export const BARE_INPUT: TextStyle = {
-  padding: 0,
-  minWidth: 0,
-  outlineWidth: 0,
-  outlineStyle: "solid",
-};
+export const BARE_INPUT: TextStyle = StyleSheet.create({
+  input: { padding: 0, minWidth: 0, outlineWidth: 0, outlineStyle: "solid" },
+}).input;
 
 export type TextBoxProps = FieldNotes &
   Omit<TextInputProps, "onChange" | "onChangeText" | "onBlur" | "style"> & {

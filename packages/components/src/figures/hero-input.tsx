@@ -17,7 +17,7 @@ export function HeroInput({
   ...input
 }: TextBoxProps & { currency: string }): ReactNode {
   const colors = useColors();
-  const widthInEms = emsOfDigits(input.value || "0") + 0.2;
+  const widthInEms = emsOfDigits(input.value || (input.placeholder ?? "")) + 0.2;
   const fontSize = useHeroSize(widthInEms, currency);
   return (
     <View>

@@ -13,7 +13,12 @@ const CAPITAL = 0.72;
 export const HERO_CODE_SIZE = 16;
 
 export function emsOfDigits(text: string): number {
-  return [...text].reduce((ems, letter) => ems + (/[\s.,'’]/.test(letter) ? MARK : DIGIT), 0);
+  return [...text].reduce((width, character) => width + getCharacterWidth(character), 0);
+}
+
+function getCharacterWidth(character: string): number {
+  if (/[\s.,'’]/.test(character)) return MARK;
+  return /[A-Z]/.test(character) ? CAPITAL : DIGIT;
 }
 
 /** The font size at which digits of this width, and their code, fit on one line of the header. */
