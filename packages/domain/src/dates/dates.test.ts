@@ -1,6 +1,13 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
-import { daysBetween, FIRST_DATE, shiftDays, shiftMonths, writeDate } from "./plain-date.ts";
+import {
+  daysBetween,
+  FIRST_DATE,
+  getNextDate,
+  shiftDays,
+  shiftMonths,
+  writeDate,
+} from "./plain-date.ts";
 import { presetRange } from "./ranges.ts";
 import { dateInZone, midnightInZone } from "./zones.ts";
 
@@ -12,6 +19,11 @@ test("shifting by days and counting them agree, across every clock change", () =
       expect(writeDate(date, "yyyy-MM-dd")).toBe(date);
     }),
   );
+});
+
+test("getNextDate equals a shift by one day", () => {
+  const dates = Array.from({ length: 4 * 366 }, (_, index) => shiftDays("2027-01-01", index));
+  expect(dates.slice(0, -1).map(getNextDate)).toEqual(dates.slice(1));
 });
 
 test("a month without the day ends on its last", () => {

@@ -10,6 +10,7 @@ export const FIRST_DATE = "1970-01-01" as PlainDate;
 export const LAST_DATE = "2100-12-31" as PlainDate;
 
 const DAY_MS = 86_400_000;
+const SHORTEST_MONTH_DAYS = 28;
 
 export function utcDateOf(instant: Date | number): PlainDate {
   return new Date(instant).toISOString().slice(0, 10) as PlainDate;
@@ -17,6 +18,13 @@ export function utcDateOf(instant: Date | number): PlainDate {
 
 export function shiftDays(date: PlainDate, days: number): PlainDate {
   return utcDateOf(Date.parse(date) + days * DAY_MS);
+}
+
+/** `shiftDays(date, 1)`, without parsing a `Date` on the days that every month continues from. */
+export function getNextDate(date: PlainDate): PlainDate {
+  const day = Number(date.slice(8));
+  if (day >= SHORTEST_MONTH_DAYS) return shiftDays(date, 1);
+  return (date.slice(0, 8) + String(day + 1).padStart(2, "0")) as PlainDate;
 }
 
 /** A day that the month lacks becomes its last: 31 January and a month is 28 February. */

@@ -25,8 +25,23 @@ export function roundTo(value: Exact, decimals: number): Exact {
 
 /** Without `decimals`, writes every digit and no trailing zero. Never writes a negative zero. */
 export function toText(value: Exact, decimals?: number): DecimalText {
-  const text = decimals === undefined ? value.toFixed() : value.toDP(decimals).toFixed(decimals);
-  return text as DecimalText;
+  if (decimals === undefined) return value.toFixed() as DecimalText;
+  // `toFixed(decimals)` would copy and round a value that is usually rounded already.
+  const rounded = value.decimalPlaces() > decimals ? value.toDecimalPlaces(decimals) : value;
+  const point = decimals > 0 && rounded.isInteger() ? "." : "";
+  const padding = "0".repeat(decimals - rounded.decimalPlaces());
+  return (rounded.toFixed() + point + padding) as DecimalText;
+}
+
+/** `a.plus(b)`, without the allocation when either is zero. For loops over thousands of days. */
+export function addExact(a: Exact, b: Exact): Exact {
+  if (a.isZero()) return b;
+  return b.isZero() ? a : a.plus(b);
+}
+
+/** `a.minus(b)`, without the allocation when both are the same object. */
+export function subtractExact(a: Exact, b: Exact): Exact {
+  return a === b ? ZERO : a.minus(b);
 }
 
 export function sumOf(values: Iterable<Exact | DecimalText>): Exact {

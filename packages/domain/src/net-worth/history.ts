@@ -1,16 +1,16 @@
+import { describeCurrency } from "../currencies/catalogue.ts";
 import { periodOf } from "../dates/periods.ts";
-import { earlierOf, laterOf, type PlainDate, shiftDays } from "../dates/plain-date.ts";
-import { type DecimalText, Exact } from "../money/decimal.ts";
-import { figureIn } from "../rates/conversion.ts";
+import { earlierOf, getNextDate, laterOf, type PlainDate, shiftDays } from "../dates/plain-date.ts";
+import { addExact, type DecimalText, Exact, sumOf, toText } from "../money/decimal.ts";
 import type { RateBook } from "../rates/rate-book.ts";
 import type { HistoryPoint, HistoryQuery, NetWorthHistory } from "./schemas.ts";
 import {
   advanceDay,
   closeWith,
   type Holding,
+  listUnpricedCodes,
   type Movement,
   NO_MOVEMENT,
-  unpricedAt,
 } from "./valuation.ts";
 
 export type DatedAmount = { date: PlainDate; currency: string; amount: DecimalText };
@@ -29,37 +29,32 @@ export function valueHistory(
   today: PlainDate,
   query: HistoryQuery,
 ): NetWorthHistory {
-  const figure = (value: Exact): DecimalText => figureIn(value, primary);
-  const parts = ({ balance, fx, added }: Movement) => ({
-    balance: figure(balance),
-    fx: figure(fx),
-    added: figure(added),
-  });
-  const changeOf = (movement: Movement): NetWorthHistory["change"] => ({
-    total: figure(movement.balance.plus(movement.fx).plus(movement.added)),
-    ...parts(movement),
-  });
-
+  const decimals = describeCurrency(primary).roundingDecimals;
   // An opening balance is what an account held as its first day began: the close of the day before.
-  const openings = byDay(
+  const openings = groupByDate(
     ledger.openings.map((opening) => ({
       ...opening,
       date: shiftDays(earlierOf(opening.date, today), -1),
     })),
   );
-  const flows = byDay(ledger.flows);
+  const flows = groupByDate(ledger.flows);
   const [countsFrom] = [...openings.keys()].sort();
   const first = countsFrom && laterOf(countsFrom, query.from ?? countsFrom);
   const last = earlierOf(today, query.to ?? today);
   if (!first || first > last) {
-    return { currency: primary, start: null, change: changeOf(NO_MOVEMENT), points: [] };
+    return {
+      currency: primary,
+      start: null,
+      change: formatChange(NO_MOVEMENT, decimals),
+      points: [],
+    };
   }
 
-  const heldAtStart = [...openings, ...flows].flatMap(([date, held]) =>
-    date <= first ? held : [],
+  const heldAtStart = [...openings, ...flows].flatMap(([date, amounts]) =>
+    date <= first ? amounts : [],
   );
-  let close = closeWith(heldAtStart, book(first), primary);
-  const start = { date: first, total: figure(close.total) };
+  let close = closeWith(parseHoldings(heldAtStart), book(first), primary);
+  const start = { date: first, total: toText(close.total, decimals) };
   const points: HistoryPoint[] = [];
   let overall = NO_MOVEMENT;
   let sincePoint = NO_MOVEMENT;
@@ -68,35 +63,61 @@ export function valueHistory(
     if (date > first) {
       const activity = {
         rates: book(date),
-        flows: flows.get(date) ?? [],
-        openings: openings.get(date) ?? [],
+        flows: parseHoldings(flows.get(date)),
+        openings: parseHoldings(openings.get(date)),
       };
       const day = advanceDay(close, activity, primary);
       close = day.close;
       sincePoint = addMovements(sincePoint, day.movement);
     }
-    const next = shiftDays(date, 1);
+    const next = getNextDate(date);
     if (date === last || periodOf(next, query.group) !== periodOf(date, query.group)) {
-      const unpriced = unpricedAt(close, primary);
-      points.push({ date, total: figure(close.total), ...parts(sincePoint), unpriced });
+      const total = toText(close.total, decimals);
+      const { balance, fx, added } = formatMovement(sincePoint, decimals);
+      points.push({ date, total, balance, fx, added, unpriced: listUnpricedCodes(close) });
       overall = addMovements(overall, sincePoint);
       sincePoint = NO_MOVEMENT;
     }
     date = next;
   }
-  return { currency: primary, start, change: changeOf(overall), points };
+  return { currency: primary, start, change: formatChange(overall, decimals), points };
 }
 
 function addMovements(a: Movement, b: Movement): Movement {
-  return { balance: a.balance.plus(b.balance), fx: a.fx.plus(b.fx), added: a.added.plus(b.added) };
+  return {
+    balance: addExact(a.balance, b.balance),
+    fx: addExact(a.fx, b.fx),
+    added: addExact(a.added, b.added),
+  };
 }
 
-function byDay(amounts: readonly DatedAmount[]): Map<PlainDate, Holding[]> {
-  const days = new Map<PlainDate, Holding[]>();
-  for (const { date, currency, amount } of amounts) {
-    const day = days.get(date) ?? [];
-    day.push([currency, new Exact(amount)]);
-    days.set(date, day);
+function formatMovement(
+  { balance, fx, added }: Movement,
+  decimals: number,
+): Record<keyof Movement, DecimalText> {
+  return {
+    balance: toText(balance, decimals),
+    fx: toText(fx, decimals),
+    added: toText(added, decimals),
+  };
+}
+
+function formatChange(movement: Movement, decimals: number): NetWorthHistory["change"] {
+  const total = toText(sumOf(Object.values(movement)), decimals);
+  return { total, ...formatMovement(movement, decimals) };
+}
+
+function groupByDate(amounts: readonly DatedAmount[]): Map<PlainDate, DatedAmount[]> {
+  const groups = new Map<PlainDate, DatedAmount[]>();
+  for (const amount of amounts) {
+    const group = groups.get(amount.date);
+    if (group) group.push(amount);
+    else groups.set(amount.date, [amount]);
   }
-  return days;
+  return groups;
+}
+
+/** Called per day, so that the parsed decimals are short-lived and cheap to garbage-collect. */
+function parseHoldings(amounts: readonly DatedAmount[] = []): Holding[] {
+  return amounts.map(({ currency, amount }) => [currency, new Exact(amount)]);
 }

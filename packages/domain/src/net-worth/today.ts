@@ -8,7 +8,13 @@ import { isStale } from "../rates/freshness.ts";
 import type { RateBook } from "../rates/rate-book.ts";
 import { SAMPLE_SOURCE } from "../rates/schemas.ts";
 import type { NetWorth } from "./schemas.ts";
-import { advanceDay, closeWith, type DayClose, type Holding, unpricedAt } from "./valuation.ts";
+import {
+  advanceDay,
+  closeWith,
+  type DayClose,
+  type Holding,
+  listUnpricedCodes,
+} from "./valuation.ts";
 
 /** An account with the sum of today's transactions on it. */
 export type AccountToday = { account: Account; change: DecimalText };
@@ -55,23 +61,24 @@ export function valueToday(
       change: row.change,
       converted: changes(row),
     })),
-    currencies: currencyRows(before, close, movement.fx, primary),
-    unpriced: unpricedAt(close, primary),
-    ...rateStatus(close, primary, today),
+    currencies: buildCurrencyRows(before, close, movement.fx, primary),
+    unpriced: listUnpricedCodes(close),
+    ...getRateStatus(close, primary, today),
   };
 }
 
-function currencyRows(
+function buildCurrencyRows(
   before: DayClose,
   close: DayClose,
   fx: Exact,
   primary: string,
 ): NetWorth["currencies"] {
-  const rows = [...close.balances]
+  const previousBalances = new Map(before.balances);
+  const rows = close.balances
     .map(([code, balance]) => {
       const rate = convert(ONE, code, primary, close.rates);
       const previousRate = convert(ONE, code, primary, before.rates) ?? rate;
-      return { code, balance, previous: before.balances.get(code) ?? ZERO, rate, previousRate };
+      return { code, balance, previous: previousBalances.get(code) ?? ZERO, rate, previousRate };
     })
     .filter((row) => !row.balance.isZero() || !row.previous.isZero());
 
@@ -79,7 +86,7 @@ function currencyRows(
   const effect = shareOut(rows, fx, primary, ({ rate, previousRate, previous }) =>
     previousRate ? rate?.minus(previousRate).times(previous) : null,
   );
-  const written = (rate: Exact | null): DecimalText | null =>
+  const formatRate = (rate: Exact | null): DecimalText | null =>
     rate && toText(rate.toSignificantDigits(RATE_DIGITS));
 
   return rows.map((row) => ({
@@ -87,8 +94,8 @@ function currencyRows(
     balance: toText(row.balance),
     converted: worth(row),
     fx: effect(row) ?? figureIn(ZERO, primary),
-    rate: written(row.rate),
-    previousRate: written(row.previousRate),
+    rate: formatRate(row.rate),
+    previousRate: formatRate(row.previousRate),
   }));
 }
 
@@ -111,12 +118,12 @@ function shareOut<Row>(
   };
 }
 
-function rateStatus(
+function getRateStatus(
   { balances, rates }: DayClose,
   primary: string,
   today: PlainDate,
 ): Pick<NetWorth, "stale" | "ratesAsOf" | "sampleRates"> {
-  const foreign = [...balances]
+  const foreign = balances
     .filter(([code, amount]) => code !== primary && !amount.isZero())
     .map(([code]) => code);
   const inUse = [primary, ...foreign].flatMap((code) => rates(code) ?? []);

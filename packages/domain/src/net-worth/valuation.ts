@@ -1,10 +1,18 @@
-import { type Exact, ZERO } from "../money/decimal.ts";
+import { addExact, type Exact, subtractExact, ZERO } from "../money/decimal.ts";
 import { canConvert, type DayRates, roundIn, worthOf } from "../rates/conversion.ts";
 
 export type Holding = readonly [code: string, amount: Exact];
 
-/** Where a day ended: the balance in each currency, the day's rates, and the rounded total. */
-export type DayClose = { balances: ReadonlyMap<string, Exact>; rates: DayRates; total: Exact };
+/** The state at the end of a day. */
+export type DayClose = {
+  /** One per currency. */
+  balances: readonly Holding[];
+  rates: DayRates;
+  /** Rounded, in the primary currency. */
+  total: Exact;
+  /** The non-zero balances that `total` omits because a rate is missing. */
+  unpriced: readonly Holding[];
+};
 
 export type DayActivity = {
   rates: DayRates;
@@ -24,49 +32,57 @@ export function closeWith(
   rates: DayRates,
   primary: string,
 ): DayClose {
-  return addHoldings({ balances: new Map(), rates, total: ZERO }, holdings, primary);
+  const empty = { balances: [], rates, total: ZERO, unpriced: [] };
+  return advanceDay(empty, { rates, flows: [], openings: holdings }, primary).close;
 }
 
-/** Takes one day's close to the next: first the rates move, then the balances, then accounts open. */
+/** Computes the next close by applying the new rates, then the flows, then the openings. */
 export function advanceDay(
   before: DayClose,
   { rates, flows, openings }: DayActivity,
   primary: string,
 ): { close: DayClose; movement: Movement } {
-  const { balances } = before;
-  const repriced = { balances, rates, total: roundIn(worthOf(balances, primary, rates), primary) };
-  const moved = addHoldings(repriced, flows, primary);
-  const close = addHoldings(moved, openings, primary);
+  const repricedWorth = worthOf(before.balances, primary, rates);
+  const movedWorth = addExact(repricedWorth, worthOf(flows, primary, rates));
+  const closingWorth = addExact(movedWorth, worthOf(openings, primary, rates));
 
-  const fx = repriced.total.minus(comparableTotal(before, rates, primary));
-  const balance = moved.total.minus(repriced.total);
-  const added = close.total.minus(before.total).minus(fx).minus(balance);
-  return { close, movement: { balance, fx, added } };
-}
+  const repricedTotal = roundIn(repricedWorth, primary);
+  const movedTotal = flows.length > 0 ? roundIn(movedWorth, primary) : repricedTotal;
+  const total = openings.length > 0 ? roundIn(closingWorth, primary) : movedTotal;
+  const comparableTotal = getComparableTotal(before, rates, primary);
 
-/** The currencies with a balance that the total leaves out, sorted. */
-export function unpricedAt({ balances, rates }: DayClose, primary: string): string[] {
-  return [...balances]
-    .filter(([code, amount]) => !amount.isZero() && !canConvert(code, primary, rates))
-    .map(([code]) => code)
-    .sort();
-}
-
-function addHoldings(close: DayClose, holdings: readonly Holding[], primary: string): DayClose {
-  if (holdings.length === 0) return close;
-  const { rates } = close;
-  const balances = new Map(close.balances);
-  for (const [code, amount] of holdings)
-    balances.set(code, amount.plus(balances.get(code) ?? ZERO));
-  return { balances, rates, total: roundIn(worthOf(balances, primary, rates), primary) };
-}
-
-/** Yesterday's total, with what is priced for the first time at today's rate: that is no gain. */
-function comparableTotal(before: DayClose, rates: DayRates, primary: string): Exact {
-  const newlyPriced = [...before.balances].filter(
-    ([code]) => !canConvert(code, primary, before.rates) && canConvert(code, primary, rates),
+  const fx = repricedTotal.minus(comparableTotal);
+  const balance = subtractExact(movedTotal, repricedTotal);
+  const added = addExact(
+    subtractExact(comparableTotal, before.total),
+    subtractExact(total, movedTotal),
   );
-  if (newlyPriced.length === 0) return before.total;
-  const pricedBefore = worthOf(before.balances, primary, before.rates);
-  return roundIn(pricedBefore.plus(worthOf(newlyPriced, primary, rates)), primary);
+
+  const balances = addHoldings(addHoldings(before.balances, flows), openings);
+  const unpriced = balances.filter(
+    ([code, amount]) => !amount.isZero() && !canConvert(code, primary, rates),
+  );
+  return { close: { balances, rates, total, unpriced }, movement: { balance, fx, added } };
+}
+
+export function listUnpricedCodes({ unpriced }: DayClose): string[] {
+  return unpriced.map(([code]) => code).sort();
+}
+
+function addHoldings(balances: readonly Holding[], holdings: readonly Holding[]): Holding[] {
+  const sums = [...balances];
+  for (const [code, amount] of holdings) {
+    const index = sums.findIndex((sum) => sum[0] === code);
+    const sum = sums[index];
+    if (sum) sums[index] = [code, sum[1].plus(amount)];
+    else sums.push([code, amount]);
+  }
+  return sums;
+}
+
+/** The previous total plus the balances that `rates` prices for the first time, which are no FX gain. */
+function getComparableTotal(before: DayClose, rates: DayRates, primary: string): Exact {
+  const newlyPricedWorth = worthOf(before.unpriced, primary, rates);
+  if (newlyPricedWorth.isZero()) return before.total;
+  return roundIn(worthOf(before.balances, primary, before.rates).plus(newlyPricedWorth), primary);
 }

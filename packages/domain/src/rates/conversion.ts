@@ -1,5 +1,5 @@
 import { describeCurrency } from "../currencies/catalogue.ts";
-import { type DecimalText, Exact, ONE, roundTo, toText, ZERO } from "../money/decimal.ts";
+import { addExact, type DecimalText, Exact, ONE, roundTo, toText, ZERO } from "../money/decimal.ts";
 import { RATE_BASE, type RateSnapshot } from "./schemas.ts";
 
 /** The rates in force on one day. A currency with no rate is an ordinary result. */
@@ -9,17 +9,23 @@ type Price = { perDollar: Exact; inDollars: Exact };
 
 const DOLLAR: Price = { perDollar: ONE, inDollars: ONE };
 
-/** Dividing at 80 digits is the dearest step of a valuation, so each rate is divided once. */
+/**
+ * Keeps a result of up to 32 whole digits correct to the 30 decimals that rounding trusts, while
+ * typical products and sums fit the precision of `Exact` and skip its rounding step.
+ */
+const RECIPROCAL_DIGITS = 64;
+
+/** Division is the most expensive operation, so each snapshot's reciprocal is computed once. */
 const prices = new WeakMap<RateSnapshot, Price>();
 
-function priceOf(code: string, rates: DayRates): Price | undefined {
+function getPrice(code: string, rates: DayRates): Price | undefined {
   if (code === RATE_BASE) return DOLLAR;
   const snapshot = rates(code);
   if (!snapshot) return undefined;
   let price = prices.get(snapshot);
   if (!price) {
     const perDollar = new Exact(snapshot.rate);
-    price = { perDollar, inDollars: ONE.div(perDollar) };
+    price = { perDollar, inDollars: ONE.div(perDollar).toSignificantDigits(RECIPROCAL_DIGITS) };
     prices.set(snapshot, price);
   }
   return price;
@@ -40,7 +46,7 @@ export function canConvert(from: string, to: string, rates: DayRates): boolean {
 
 /** The unrounded worth of amounts in several currencies. What cannot be converted is left out. */
 export function worthOf(
-  amounts: Iterable<readonly [code: string, amount: Exact]>,
+  amounts: readonly (readonly [code: string, amount: Exact])[],
   currency: string,
   rates: DayRates,
 ): Exact {
@@ -48,14 +54,17 @@ export function worthOf(
   let dollars = ZERO;
   for (const [code, amount] of amounts) {
     if (code === currency) {
-      native = native.plus(amount);
-      continue;
+      native = addExact(native, amount);
+    } else if (code === RATE_BASE) {
+      dollars = addExact(dollars, amount);
+    } else {
+      const price = getPrice(code, rates);
+      if (price) dollars = addExact(dollars, price.inDollars.times(amount));
     }
-    const price = priceOf(code, rates);
-    if (price) dollars = dollars.plus(amount.times(price.inDollars));
   }
-  const target = priceOf(currency, rates);
-  return target ? native.plus(dollars.times(target.perDollar)) : native;
+  if (dollars.isZero()) return native;
+  const target = getPrice(currency, rates);
+  return target ? addExact(native, dollars.times(target.perDollar)) : native;
 }
 
 /** Unrounded, or null where a rate is missing. */

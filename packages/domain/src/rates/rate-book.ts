@@ -15,28 +15,40 @@ export type UserDay = { today: PlainDate; midnight: Date };
 /** The rates in force on any of a user's days. A day to come has today's. */
 export type RateBook = (date: PlainDate) => DayRates;
 
+/** The latest lookup in one code's history. `index` points into `history.dated`. */
+type Cursor = { history: RateHistory; index: number; date?: PlainDate; rate?: RateSnapshot };
+
 export function openRateBook(
   histories: ReadonlyMap<string, RateHistory>,
   { today, midnight }: UserDay,
 ): RateBook {
   const yesterday = shiftDays(today, -1);
 
-  function rateOn(history: RateHistory, date: PlainDate): RateSnapshot | undefined {
-    if (date < yesterday) return history.dated[indexOnOrBefore(history.dated, date)];
-    const closedAt = date === yesterday ? midnight.getTime() : Number.POSITIVE_INFINITY;
-    return rateByArrival(history, earlierOf(date, today), closedAt);
-  }
+  const cursors = new Map<string, Cursor>();
+  for (const [code, history] of histories) cursors.set(code, { history, index: -1 });
 
   return (date) => {
-    const found = new Map<string, RateSnapshot | undefined>();
+    const goesByDate = date < yesterday;
+    const closedAt = date === yesterday ? midnight.getTime() : Number.POSITIVE_INFINITY;
     return (code) => {
-      if (!found.has(code)) {
-        const history = histories.get(code);
-        found.set(code, history && rateOn(history, date));
+      const cursor = cursors.get(code);
+      if (cursor && cursor.date !== date) {
+        cursor.date = date;
+        cursor.rate = goesByDate
+          ? seekDatedRate(cursor, date)
+          : rateByArrival(cursor.history, earlierOf(date, today), closedAt);
       }
-      return found.get(code);
+      return cursor?.rate;
     };
   };
+}
+
+/** Tries the next index before a binary search, since a history is valued in date order. */
+function seekDatedRate(cursor: Cursor, date: PlainDate): RateSnapshot | undefined {
+  const { dated } = cursor.history;
+  const nextIndex = cursor.index + 1;
+  cursor.index = dated[nextIndex]?.date === date ? nextIndex : indexOnOrBefore(dated, date);
+  return dated[cursor.index];
 }
 
 /** Feeds date their rates in UTC, which is not the user's day, so recent ones go by arrival. */

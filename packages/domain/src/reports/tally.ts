@@ -18,34 +18,41 @@ type Sums = { byPeriod: Map<string, Exact>; byCategory: Map<string | null, Exact
 
 type Tally = Record<CategoryKind, Sums> & { dates: Set<PlainDate>; unpriced: Set<string> };
 
+/** Unrounded sums by category id, then by period. */
+type Cells = Map<string | null, Map<string, Exact>>;
+
 export function tallySeries(
-  all: readonly EntrySeries[],
+  allSeries: readonly EntrySeries[],
   grouping: Grouping,
   book: RateBook,
   primary: string,
 ): Tally {
-  const noSums = (): Sums => ({ byPeriod: new Map(), byCategory: new Map() });
-  const tally: Tally = {
-    income: noSums(),
-    expense: noSums(),
-    dates: new Set(),
-    unpriced: new Set(),
-  };
-  const unitWorthFor = openUnitWorths(book, primary);
+  const cells: Record<CategoryKind, Cells> = { income: new Map(), expense: new Map() };
+  const dates = new Set<PlainDate>();
+  const unpriced = new Set<string>();
+  const getUnitWorths = openUnitWorths(book, primary);
 
-  for (const series of all) {
-    const { byPeriod, byCategory } = tally[series.kind];
-    const unitWorthOn = unitWorthFor(series);
+  for (const series of allSeries) {
+    const byPeriod = cells[series.kind].get(series.categoryId) ?? new Map<string, Exact>();
+    cells[series.kind].set(series.categoryId, byPeriod);
+    const getUnitWorth = getUnitWorths(series);
     for (const [date, amount] of series.amounts) {
-      const worth = unitWorthOn(date)?.times(amount);
-      tally.dates.add(date);
-      if (worth) {
-        addTo(byPeriod, periodOf(date, grouping), worth);
-        addTo(byCategory, series.categoryId, worth);
-      } else {
-        tally.unpriced.add(series.currency);
-      }
+      const worth = getUnitWorth(date)?.times(amount);
+      dates.add(date);
+      if (worth) addTo(byPeriod, periodOf(date, grouping), worth);
+      else unpriced.add(series.currency);
     }
   }
-  return tally;
+  return { income: sumCells(cells.income), expense: sumCells(cells.expense), dates, unpriced };
+}
+
+function sumCells(cells: Cells): Sums {
+  const sums: Sums = { byPeriod: new Map(), byCategory: new Map() };
+  for (const [categoryId, byPeriod] of cells) {
+    for (const [period, worth] of byPeriod) {
+      addTo(sums.byPeriod, period, worth);
+      addTo(sums.byCategory, categoryId, worth);
+    }
+  }
+  return sums;
 }
