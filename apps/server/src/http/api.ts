@@ -20,6 +20,11 @@ export function buildApi(runtime: Runtime): Hono {
     }),
     neverCache,
     cors({ origin: runtime.settings.ALLOWED_ORIGINS, maxAge: 7200 }),
+  );
+  // Not on GET: no handler reads its body, and `bodyLimit` constructs a costly web `Request`.
+  api.on(
+    ["POST", "PATCH", "DELETE"],
+    "*",
     bodyLimit({
       maxSize: BODY_LIMIT_BYTES,
       onError: (context) => {
@@ -30,8 +35,9 @@ export function buildApi(runtime: Runtime): Hono {
     }),
   );
 
-  const handlerOf = dispatcher(runtime);
-  for (const route of routes) api.on(route.endpoint.method, route.endpoint.path, handlerOf(route));
+  const createHandler = dispatcher(runtime);
+  for (const route of routes)
+    api.on(route.endpoint.method, route.endpoint.path, createHandler(route));
   const document = describeRoutes(routes);
   api.get("/openapi.json", (context) => context.json(document));
 

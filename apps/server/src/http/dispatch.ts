@@ -3,7 +3,7 @@ import { parseRequest } from "@homesum/domain/api/parse-request.ts";
 import { invalid } from "@homesum/domain/api/refusal.ts";
 import { getConnInfo } from "@hono/node-server/conninfo";
 import type { Context, Handler } from "hono";
-import { profileOfSession } from "../features/sign-in/sessions.ts";
+import { readSessionProfile } from "../features/sign-in/sessions.ts";
 import type { Runtime } from "../runtime.ts";
 import { scopeOf, writeAs } from "../scope.ts";
 import { requestCounter } from "./rate-limit.ts";
@@ -25,7 +25,7 @@ export function dispatcher(runtime: Runtime): (route: Route) => Handler {
     }
     const countOnRoute = route.limit && requestCounter(route.limit);
     return async (context, caller) => {
-      const profile = await profileOfSession(runtime, caller.token);
+      const profile = await readSessionProfile(runtime, caller.token);
       await countRequest(context, profile.id);
       const request = await readRequest(route.endpoint, context);
       await countOnRoute?.(context, profile.id);

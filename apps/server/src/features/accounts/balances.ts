@@ -1,3 +1,4 @@
+import { definePreparedQuery } from "@homesum/database/prepared-query.ts";
 import { accounts } from "@homesum/database/tables/accounts.ts";
 import { flows } from "@homesum/database/tables/transactions.ts";
 import type { Account } from "@homesum/domain/accounts/schemas.ts";
@@ -9,8 +10,10 @@ import type { Scope } from "../../scope.ts";
 
 const { flowTotal, position, searchedOn, ...shownColumns } = getTableColumns(accounts);
 
-/** Works back from each account's running total, so that the past is never read. */
-export async function readAccountsToday({ db, userId, today }: Scope): Promise<AccountToday[]> {
+/** Subtracts upcoming flows from `flow_total`, so no transaction before `today` is read. */
+const selectAccountsToday = definePreparedQuery("accounts_today", (db) => {
+  const userId = sql.placeholder("userId");
+  const today = sql.placeholder("today");
   const recent = db
     .select({
       accountId: flows.accountId,
@@ -21,7 +24,7 @@ export async function readAccountsToday({ db, userId, today }: Scope): Promise<A
     .where(and(eq(flows.userId, userId), gte(flows.date, today)))
     .groupBy(flows.accountId)
     .as("recent");
-  const rows = await db
+  return db
     .select({
       ...shownColumns,
       balance: sql<DecimalText>`trim_scale(${accounts.openingBalance} + ${flowTotal} - coalesce(${recent.upcoming}, 0))`,
@@ -31,6 +34,10 @@ export async function readAccountsToday({ db, userId, today }: Scope): Promise<A
     .leftJoin(recent, eq(recent.accountId, accounts.id))
     .where(eq(accounts.userId, userId))
     .orderBy(position);
+});
+
+export async function readAccountsToday({ db, userId, today }: Scope): Promise<AccountToday[]> {
+  const rows = await selectAccountsToday(db, { userId, today });
   return rows.map(({ change, createdAt, ...account }) => ({
     account: { ...account, createdAt: createdAt.toISOString() },
     change,

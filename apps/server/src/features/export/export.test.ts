@@ -22,6 +22,7 @@ async function addMany(count) {
 }
 
 const LEFT_OUT = {
+  daily_flows: "derived from transactions",
   sessions: "secrets",
   apple_tokens: "secrets",
   push_devices: "secrets",

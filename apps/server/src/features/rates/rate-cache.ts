@@ -1,16 +1,27 @@
 import type { RateHistory } from "@homesum/domain/rates/rate-book.ts";
+import type { LatestRates } from "@homesum/domain/rates/schemas.ts";
 import { LRUCache } from "lru-cache";
 
-type CachedHistory = RateHistory & { revision: number };
+/** Kept between requests. Every read checks an entry against the revisions in the database. */
+export type RateCache = {
+  /** By currency code. */
+  histories: LRUCache<string, RateHistory & { revision: number }>;
+  /** By the sum of all revisions, the requested date and the user's day. */
+  listings: LRUCache<string, LatestRates>;
+};
 
-/** Each code's rates, kept between requests and checked against its revision on every read. */
-export type RateCache = LRUCache<string, CachedHistory>;
-
-const MOST_RATES_KEPT = 150_000;
+const MAX_HISTORY_RATE_COUNT = 150_000;
+const MAX_LISTED_RATE_COUNT = 15_000;
 
 export function newRateCache(): RateCache {
-  return new LRUCache({
-    maxSize: MOST_RATES_KEPT,
-    sizeCalculation: ({ dated, hourly }) => 1 + dated.length + hourly.length,
-  });
+  return {
+    histories: new LRUCache({
+      maxSize: MAX_HISTORY_RATE_COUNT,
+      sizeCalculation: ({ dated, hourly }) => 1 + dated.length + hourly.length,
+    }),
+    listings: new LRUCache({
+      maxSize: MAX_LISTED_RATE_COUNT,
+      sizeCalculation: ({ items }) => 1 + items.length,
+    }),
+  };
 }

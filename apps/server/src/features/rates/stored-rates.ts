@@ -1,4 +1,5 @@
-import type { Queryable } from "@homesum/database/connection.ts";
+import { onlyRow, type Queryable } from "@homesum/database/connection.ts";
+import { definePreparedQuery } from "@homesum/database/prepared-query.ts";
 import { hourlyRates, rateRevisions, rates } from "@homesum/database/tables/rates.ts";
 import { earlierOf, type PlainDate } from "@homesum/domain/dates/plain-date.ts";
 import { midnightInZone } from "@homesum/domain/dates/zones.ts";
@@ -9,34 +10,52 @@ import {
   type UserDay,
 } from "@homesum/domain/rates/rate-book.ts";
 import { type LatestRates, RATE_BASE } from "@homesum/domain/rates/schemas.ts";
-import { and, type Column, desc, eq, inArray, lt, lte, type SQL, sql } from "drizzle-orm";
+import { and, type Column, desc, eq, lt, lte, type SQL, sql, sum } from "drizzle-orm";
 import type { Scope } from "../../scope.ts";
+
+const selectRevisions = definePreparedQuery("rate_revisions", (db) =>
+  db
+    .select()
+    .from(rateRevisions)
+    .where(sql`${rateRevisions.code} = any(${sql.placeholder("codes")}::text[])`),
+);
 
 /** The rates of the given currencies and of the primary, on any of the user's days. */
 export async function loadRateBook(scope: Scope, codes: Iterable<string>): Promise<RateBook> {
   const { db, rateCache, primary } = scope;
-  const wanted = [...new Set([primary, ...codes])];
-  const revisions = await db
-    .select()
-    .from(rateRevisions)
-    .where(inArray(rateRevisions.code, wanted));
+  const revisions = await selectRevisions(db, { codes: [...new Set([primary, ...codes])] });
 
   const histories = new Map<string, RateHistory>();
   for (const { code, revision } of revisions) {
-    let history = rateCache.get(code);
+    let history = rateCache.histories.get(code);
     if (history?.revision !== revision) {
       history = { ...(await readHistory(db, code)), revision };
-      rateCache.set(code, history);
+      rateCache.histories.set(code, history);
     }
     histories.set(code, history);
   }
   return openRateBook(histories, userDayOf(scope));
 }
 
-/** Every currency's rate on one day. It reads only the rows that the rate book could choose. */
+/** Revisions only increase, so their sum changes whenever any rate does. */
+const selectRevisionSum = definePreparedQuery("rate_revision_sum", (db) =>
+  db.select({ revisionSum: sum(rateRevisions.revision) }).from(rateRevisions),
+);
+
+/** Every currency's rate on one day. */
 export async function listRates(scope: Scope, on: PlainDate = scope.today): Promise<LatestRates> {
-  const { db, today } = scope;
+  const { db, rateCache } = scope;
   const day = userDayOf(scope);
+  const { revisionSum } = onlyRow(await selectRevisionSum(db, {}));
+  const key = [revisionSum, on, day.today, day.midnight.getTime()].join();
+  const listing = rateCache.listings.get(key) ?? (await readListing(db, day, on));
+  rateCache.listings.set(key, listing);
+  return listing;
+}
+
+/** Reads only the rows that the rate book could choose. */
+async function readListing(db: Queryable, day: UserDay, on: PlainDate): Promise<LatestRates> {
+  const { today } = day;
   const dated = db
     .select(snapshotColumns(rates))
     .from(rates)

@@ -1,4 +1,5 @@
 import { isAnyOf } from "@homesum/database/conditions.ts";
+import { aggregateDatedAmounts, parseDatedAmounts } from "@homesum/database/dated-amounts.ts";
 import { accounts } from "@homesum/database/tables/accounts.ts";
 import { categories } from "@homesum/database/tables/categories.ts";
 import { transactions } from "@homesum/database/tables/transactions.ts";
@@ -50,16 +51,16 @@ function readSeries({ db, userId }: Scope, selected: SQL | undefined): Promise<E
   const { type, date, categoryId, customRate, customRateBase, customRateQuote } = transactions;
   const { currency } = accounts;
   // The category leads because PostgreSQL sorts in this order, and ids compare faster than text.
-  const alike = { categoryId, currency, type, customRate, customRateBase, customRateQuote, date };
+  const dayKey = { categoryId, currency, type, customRate, customRateBase, customRateQuote, date };
   const days = db
-    .select({ ...alike, amount: sql`sum(${transactions.amount})::text`.as("amount") })
+    .select({ ...dayKey, amount: sql`sum(${transactions.amount})`.as("amount") })
     .from(transactions)
     .innerJoin(accounts, and(eq(accounts.userId, userId), eq(accounts.id, transactions.accountId)))
     .where(and(eq(transactions.userId, userId), selected))
-    .groupBy(...Object.values(alike))
+    .groupBy(...Object.values(dayKey))
     .as("days");
 
-  const shared = {
+  const seriesKey = {
     categoryId: days.categoryId,
     currency: days.currency,
     kind: sql<CategoryKind>`${days.type}`,
@@ -67,9 +68,9 @@ function readSeries({ db, userId }: Scope, selected: SQL | undefined): Promise<E
     customRateBase: days.customRateBase,
     customRateQuote: days.customRateQuote,
   };
-  const amounts = sql<EntrySeries["amounts"]>`json_agg(array[${days.date}::text, ${days.amount}])`;
+  const amounts = aggregateDatedAmounts(days.date, days.amount).mapWith(parseDatedAmounts);
   return db
-    .select({ ...shared, amounts })
+    .select({ ...seriesKey, amounts })
     .from(days)
-    .groupBy(...Object.values(shared));
+    .groupBy(...Object.values(seriesKey));
 }

@@ -1,7 +1,8 @@
+import { definePreparedQuery } from "@homesum/database/prepared-query.ts";
 import { schedules } from "@homesum/database/tables/schedules.ts";
 import type { PricingContext } from "@homesum/domain/schedules/posting.ts";
 import type { StoredSchedule } from "@homesum/domain/schedules/schemas.ts";
-import { eq, getTableColumns } from "drizzle-orm";
+import { eq, getTableColumns, sql } from "drizzle-orm";
 import type { Scope } from "../../scope.ts";
 import { loadRateBook } from "../rates/stored-rates.ts";
 import { loadEntryContext } from "../transactions/entry-context.ts";
@@ -13,8 +14,15 @@ function nestedColumns() {
   return { id, userId, template, ...timing, status, isSubscription };
 }
 
+const selectSchedules = definePreparedQuery("schedules", (db) =>
+  db
+    .select(nestedColumns())
+    .from(schedules)
+    .where(eq(schedules.userId, sql.placeholder("userId"))),
+);
+
 export function readSchedules({ db, userId }: Scope): Promise<StoredSchedule[]> {
-  return db.select(nestedColumns()).from(schedules).where(eq(schedules.userId, userId));
+  return selectSchedules(db, { userId });
 }
 
 export async function loadScheduleContext(scope: Scope): Promise<PricingContext> {

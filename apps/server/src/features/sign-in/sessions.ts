@@ -1,10 +1,11 @@
 import { createHash, randomBytes } from "node:crypto";
 import type { Queryable } from "@homesum/database/connection.ts";
+import { definePreparedQuery } from "@homesum/database/prepared-query.ts";
 import { type ProfileRow, profiles } from "@homesum/database/tables/profiles.ts";
 import { sessions } from "@homesum/database/tables/sign-in.ts";
 import { signInRequired } from "@homesum/domain/api/refusal.ts";
 import type { Session } from "@homesum/domain/sign-in/schemas.ts";
-import { eq, getTableColumns } from "drizzle-orm";
+import { eq, getTableColumns, sql } from "drizzle-orm";
 import type { Runtime } from "../../runtime.ts";
 import { presentProfile } from "../profile/profile.ts";
 
@@ -24,12 +25,16 @@ export async function startSession(
   return { token, profile: presentProfile(profile, now) };
 }
 
-export async function profileOfSession({ db }: Runtime, token: string): Promise<ProfileRow> {
-  const [profile] = await db
+const selectSessionProfile = definePreparedQuery("session_profile", (db) =>
+  db
     .select(getTableColumns(profiles))
     .from(sessions)
     .innerJoin(profiles, eq(profiles.id, sessions.userId))
-    .where(eq(sessions.tokenHash, hashOf(token)));
+    .where(eq(sessions.tokenHash, sql.placeholder("tokenHash"))),
+);
+
+export async function readSessionProfile({ db }: Runtime, token: string): Promise<ProfileRow> {
+  const [profile] = await selectSessionProfile(db, { tokenHash: hashOf(token) });
   if (!profile) throw signInRequired();
   return profile;
 }

@@ -1,16 +1,24 @@
 import { ownRow } from "@homesum/database/ownership.ts";
+import { definePreparedQuery } from "@homesum/database/prepared-query.ts";
 import { subscriptionCandidates } from "@homesum/database/tables/subscriptions.ts";
 import { orNotFound } from "@homesum/domain/api/refusal.ts";
 import type { Schedule } from "@homesum/domain/schedules/schemas.ts";
 import type { StoredCandidate } from "@homesum/domain/subscriptions/schemas.ts";
 import { type CandidateContext, trackedSchedule } from "@homesum/domain/subscriptions/tracking.ts";
-import { eq } from "drizzle-orm";
+import { eq, sql } from "drizzle-orm";
 import type { Scope } from "../../scope.ts";
 import { readSchedule } from "../schedules/editing.ts";
 import { loadScheduleContext, storeSchedule } from "../schedules/rows.ts";
 
+const selectCandidates = definePreparedQuery("subscription_candidates", (db) =>
+  db
+    .select()
+    .from(subscriptionCandidates)
+    .where(eq(subscriptionCandidates.userId, sql.placeholder("userId"))),
+);
+
 export function readCandidates({ db, userId }: Scope): Promise<StoredCandidate[]> {
-  return db.select().from(subscriptionCandidates).where(eq(subscriptionCandidates.userId, userId));
+  return selectCandidates(db, { userId });
 }
 
 export async function loadCandidateContext(scope: Scope): Promise<CandidateContext> {

@@ -12,10 +12,14 @@ import type {
   TransactionChanges,
   TransactionDraft,
 } from "@homesum/domain/transactions/schemas.ts";
-import { and, eq, inArray } from "drizzle-orm";
 import type { Scope } from "../../scope.ts";
 import { loadEntryContext } from "./entry-context.ts";
-import { findTransaction, insertTransactions, presentTransactions } from "./rows.ts";
+import {
+  findTransaction,
+  findTransactions,
+  insertTransactions,
+  presentTransactions,
+} from "./rows.ts";
 
 export async function createTransaction(
   scope: Scope,
@@ -33,10 +37,7 @@ export async function createTransactions(
   const context = await loadEntryContext(scope);
   const drafts = given.map((draft) => ({ ...draft, id: draft.id ?? randomUUID() }));
   const ids = drafts.map((draft) => draft.id);
-  const earlier = await scope.db
-    .select()
-    .from(transactions)
-    .where(and(eq(transactions.userId, scope.userId), inArray(transactions.id, ids)));
+  const earlier = await findTransactions(scope, ids);
 
   const stored = new Map(earlier.map((row) => [row.id, row]));
   const fresh = new Map<string, TransactionDraft>();

@@ -1,13 +1,29 @@
+import { definePreparedQuery } from "@homesum/database/prepared-query.ts";
 import { accounts } from "@homesum/database/tables/accounts.ts";
 import { categories } from "@homesum/database/tables/categories.ts";
 import type { Category } from "@homesum/domain/categories/schemas.ts";
 import type { EntryContext } from "@homesum/domain/transactions/rules.ts";
-import { eq } from "drizzle-orm";
+import { eq, sql } from "drizzle-orm";
 import type { Scope } from "../../scope.ts";
 
 export type LoadedContext = Omit<EntryContext, "categories"> & {
   categories: ReadonlyMap<string, Category>;
 };
+
+const selectAccounts = definePreparedQuery("entry_accounts", (db) => {
+  const { id, name, currency, archived, userId } = accounts;
+  return db
+    .select({ id, name, currency, archived })
+    .from(accounts)
+    .where(eq(userId, sql.placeholder("userId")));
+});
+
+const selectCategories = definePreparedQuery("entry_categories", (db) =>
+  db
+    .select()
+    .from(categories)
+    .where(eq(categories.userId, sql.placeholder("userId"))),
+);
 
 export async function loadEntryContext({
   db,
@@ -15,10 +31,9 @@ export async function loadEntryContext({
   primary,
   isPro,
 }: Scope): Promise<LoadedContext> {
-  const { id, name, currency, archived } = accounts;
   const [ownAccounts, ownCategories] = await Promise.all([
-    db.select({ id, name, currency, archived }).from(accounts).where(eq(accounts.userId, userId)),
-    db.select().from(categories).where(eq(categories.userId, userId)),
+    selectAccounts(db, { userId }),
+    selectCategories(db, { userId }),
   ]);
   return {
     accounts: new Map(ownAccounts.map((account) => [account.id, account])),

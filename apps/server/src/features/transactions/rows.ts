@@ -1,10 +1,11 @@
-import { ownRow } from "@homesum/database/ownership.ts";
+import { definePreparedQuery } from "@homesum/database/prepared-query.ts";
 import { type StoredTransaction, transactions } from "@homesum/database/tables/transactions.ts";
 import { figureIn } from "@homesum/domain/rates/conversion.ts";
 import { foldForSearch } from "@homesum/domain/text/fold.ts";
 import { accountOf, type EntryContext } from "@homesum/domain/transactions/rules.ts";
 import type { Transaction } from "@homesum/domain/transactions/schemas.ts";
 import { currenciesToValue, valueEntry } from "@homesum/domain/transactions/value.ts";
+import { and, eq, sql } from "drizzle-orm";
 import type { Scope } from "../../scope.ts";
 import { loadRateBook } from "../rates/stored-rates.ts";
 
@@ -13,14 +14,26 @@ export type NewTransaction = Omit<typeof transactions.$inferInsert, "userId" | "
 /** Keeps a statement well under PostgreSQL's 65,535 parameters. */
 const ROWS_A_STATEMENT = 1000;
 
-export async function findTransaction(
-  { db, userId }: Scope,
-  id: string,
-): Promise<StoredTransaction | undefined> {
-  const [row] = await db
+const selectTransactions = definePreparedQuery("transactions_by_id", (db) => {
+  const hasId = sql`${transactions.id} = any(${sql.placeholder("ids")}::uuid[])`;
+  return db
     .select()
     .from(transactions)
-    .where(ownRow(transactions, userId, id));
+    .where(and(eq(transactions.userId, sql.placeholder("userId")), hasId));
+});
+
+export function findTransactions(
+  { db, userId }: Scope,
+  ids: readonly string[],
+): Promise<StoredTransaction[]> {
+  return selectTransactions(db, { userId, ids });
+}
+
+export async function findTransaction(
+  scope: Scope,
+  id: string,
+): Promise<StoredTransaction | undefined> {
+  const [row] = await findTransactions(scope, [id]);
   return row;
 }
 
