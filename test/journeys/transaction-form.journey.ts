@@ -122,6 +122,37 @@ test("Undo restores a deleted transaction", async ({ phone }) => {
   await expect(home(phone).total).toHaveText("72.00 EUR");
 });
 
+test("a retried delete that had already arrived closes the form", async ({ phone }) => {
+  const expense = await user.add("expense", wallet, "20", TODAY);
+  await phone.open(user, `/transactions/${expense.id}`);
+  await expect(phone.field("You spend")).toHaveValue("20.00");
+  await user.delete(`/transactions/${expense.id}`);
+  await phone.tap("Delete transaction");
+  await expect(home(phone).total).toHaveText("90.00 EUR");
+});
+
+test("offline, a listed transaction opens from the cache", async ({ phone }) => {
+  await user.add("expense", wallet, "20", TODAY);
+  await phone.open(user, `/accounts/${wallet.id}`);
+  await phone.testId("transaction").waitFor();
+  await phone.setOffline(true);
+  await phone.testId("transaction").click();
+  await expect(phone.field("You spend")).toHaveValue("20.00");
+});
+
+test("with amounts hidden, a stored amount is masked until its field is focused", async ({
+  phone,
+}) => {
+  await user.add("expense", wallet, "20", TODAY);
+  await phone.open(user);
+  await phone.tap("Hide amounts");
+  await home(phone).account("Wallet").click();
+  await phone.testId("transaction").click();
+  await expect(phone.field("You spend")).toHaveValue("");
+  await phone.field("You spend").click();
+  await expect(phone.field("You spend")).toHaveValue("20.00");
+});
+
 test("an edited adjustment keeps its sign", async ({ phone }) => {
   const adjustment = await user.add("adjustment", wallet, "-20", TODAY);
   await phone.open(user, `/transactions/${adjustment.id}`);

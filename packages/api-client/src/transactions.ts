@@ -3,7 +3,13 @@ import {
   type TransactionPage,
   transactionEndpoints,
 } from "@homesum/domain/transactions/schemas.ts";
-import { type InfiniteData, type QueryClient, useQueryClient } from "@tanstack/react-query";
+import {
+  type InfiniteData,
+  type QueryClient,
+  useMutation,
+  useQueryClient,
+} from "@tanstack/react-query";
+import { useApi } from "./client.ts";
 import { asFailure } from "./failure.ts";
 import { useRead } from "./reading.ts";
 import { type Saving, useSave, useWrite, type Writing } from "./writing.ts";
@@ -41,8 +47,15 @@ export function useSaveTransaction(): Saving<typeof transactionEndpoints> {
   return useSave(transactionEndpoints);
 }
 
+/** A 404 counts as success, because an earlier attempt that timed out may have deleted the row. */
 export function useDeleteTransaction(): Writing<typeof transactionEndpoints.remove> {
-  return useWrite(transactionEndpoints.remove);
+  const call = useApi();
+  return useMutation({
+    mutationFn: (request) =>
+      call(transactionEndpoints.remove, request).catch((error: unknown) => {
+        if (asFailure(error)?.status !== 404) throw error;
+      }),
+  });
 }
 
 export function useRestoreTransaction(): Writing<typeof transactionEndpoints.restore> {

@@ -3,6 +3,7 @@ import { SelectBox } from "@homesum/components/controls/select-box.tsx";
 import { ToggleSwitch } from "@homesum/components/controls/toggle-switch.tsx";
 import { DateSheet } from "@homesum/components/dates/date-sheet.tsx";
 import { RowsCard } from "@homesum/components/layout/cards.tsx";
+import { Section } from "@homesum/components/layout/section.tsx";
 import { present } from "@homesum/components/overlays/overlay-stack.tsx";
 import { writeDate } from "@homesum/domain/dates/plain-date.ts";
 import { FREQUENCIES, type Schedule } from "@homesum/domain/schedules/schemas.ts";
@@ -38,12 +39,14 @@ export function RecurrenceFields({ form, stored }: RecurrenceFieldsProps): React
 
   return (
     <>
-      <ChoiceChips
-        label={t("editor.frequency")}
-        options={FREQUENCIES}
-        labelOf={(frequency) => t(`frequencies.${frequency}`)}
-        {...form.field("frequency")}
-      />
+      <Section title={t("editor.frequency")}>
+        <ChoiceChips
+          label={t("editor.frequency")}
+          options={FREQUENCIES}
+          labelOf={(frequency) => t(`frequencies.${frequency}`)}
+          {...form.field("frequency")}
+        />
+      </Section>
       <SelectBox
         label={t("editor.startDate")}
         text={writeDate(startDate.value)}

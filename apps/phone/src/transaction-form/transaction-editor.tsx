@@ -4,6 +4,7 @@ import type { EntryPreset } from "@homesum/domain/transactions/entry-input.ts";
 import type { Transaction } from "@homesum/domain/transactions/schemas.ts";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { Keyboard } from "react-native";
 import { useFormExit } from "../forms/use-form-exit.ts";
 import { describeFailure, toastFailure } from "../shell/failure-words.ts";
 import { DateChips } from "./date-chips.tsx";
@@ -31,6 +32,8 @@ export function TransactionEditor({ title, preset, stored }: TransactionEditorPr
   }
 
   function deleteTransaction(id: string): void {
+    // The keyboard would cover the toast.
+    Keyboard.dismiss();
     deleteMutation.mutateAsync({ id }).then(() => offerUndo(t("deleted"), id), toastFailure);
   }
 
