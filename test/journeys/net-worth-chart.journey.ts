@@ -53,6 +53,13 @@ test("the range and grouping persist across a restart", async ({ phone }) => {
   await expect(phone.role("radio", "Year")).toBeChecked();
 });
 
+test("the section tabs navigate away from the chart and back", async ({ phone }) => {
+  await phone.goTo("Income vs expense");
+  await expect(chart.total).toBeHidden();
+  await phone.goTo("Net worth");
+  await expect(chart.total).toHaveText("1,545.00 EUR");
+});
+
 test("the switch adds a line without the range's exchange-rate moves", async ({ phone }) => {
   await phone.role("switch", "Without exchange-rate moves").click();
   await expect(chart.lines).toHaveCount(2);
@@ -97,11 +104,11 @@ test("offline, visited ranges still show after a restart on a later day", async 
   await expect(phone.text("Stale · offline")).toBeVisible();
 });
 
-test("offline, an unvisited range shows an error instead of another range's figures", async ({
+test("offline, an uncached range shows an error instead of another range's figures", async ({
   phone,
 }) => {
   await phone.setOffline(true);
-  await phone.choose("7D");
+  await selectCustomRange(phone, "2026-01-10", "2026-01-20");
   await expect(phone.text("You are offline. Connect, then try again.")).toBeVisible();
   await expect(chart.total).toBeHidden();
 });

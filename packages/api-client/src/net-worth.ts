@@ -12,7 +12,8 @@ import {
   type NetWorthHistory,
   netWorthEndpoints,
 } from "@homesum/domain/net-worth/schemas.ts";
-import { keepPreviousData, useQuery } from "@tanstack/react-query";
+import { keepPreviousData, type QueryKey, useQuery, useQueryClient } from "@tanstack/react-query";
+import { useCallback } from "react";
 import { type CallApi, useApi } from "./client.ts";
 import { type Reading, useRead } from "./reading.ts";
 
@@ -28,12 +29,35 @@ export function useNetWorthSeries(
 ): Reading<NetWorthSeries> {
   const call = useApi();
   return useQuery({
+    ...buildSeriesOptions(call, range, grouping, today),
+    placeholderData: keepPreviousData,
+  });
+}
+
+/** The returned function does nothing for a series that is still fresh. */
+export function usePrefetchNetWorthSeries(
+  today: PlainDate,
+): (range: SavedRange, grouping: Grouping) => Promise<void> {
+  const call = useApi();
+  const client = useQueryClient();
+  return useCallback(
+    (range, grouping) => client.prefetchQuery(buildSeriesOptions(call, range, grouping, today)),
+    [call, client, today],
+  );
+}
+
+function buildSeriesOptions(
+  call: CallApi,
+  range: SavedRange,
+  grouping: Grouping,
+  today: PlainDate,
+): { queryKey: QueryKey; queryFn: () => Promise<NetWorthSeries> } {
+  return {
     // The key omits `today`, so that a cached preset is still found offline on a later day.
     // The daily catch-up invalidates the query when the date changes.
     queryKey: [netWorthEndpoints.history.path, { range, grouping }],
     queryFn: () => fetchSeries(call, buildHistoryQuery(range, grouping, today)),
-    placeholderData: keepPreviousData,
-  });
+  };
 }
 
 async function fetchSeries(call: CallApi, query: HistoryQuery): Promise<NetWorthSeries> {

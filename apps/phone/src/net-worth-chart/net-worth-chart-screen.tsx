@@ -19,6 +19,7 @@ import { ChartHeader } from "./chart-header.tsx";
 import { HistoryStartNote } from "./history-start-note.tsx";
 import { MovementBreakdown } from "./movement-breakdown.tsx";
 import { PlaceholderDimmer } from "./placeholder-dimmer.tsx";
+import { usePresetPrefetch } from "./use-preset-prefetch.ts";
 
 const SECTION_TABS = <SectionTabs tab="charts" current="netWorth" />;
 
@@ -31,6 +32,7 @@ export function NetWorthChartScreen(): ReactNode {
   const seriesQuery = useNetWorthSeries(range, grouping, today);
   const addAccount = useAddAccount();
   const refresh = useRefresh();
+  usePresetPrefetch({ isEnabled: seriesQuery.isSuccess && !seriesQuery.isFetching });
 
   function selectRange(nextRange: SavedRange): void {
     usePreferences.setState({
