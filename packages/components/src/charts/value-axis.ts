@@ -52,7 +52,7 @@ export function formatValueTicks(
 }
 
 /** Never rounds `value`. Past the last of `suffixes`, it uses an exponent: `250e15`. */
-export function formatCompactNumber(
+function formatCompactNumber(
   value: Exact,
   marks: NumberMarks,
   suffixes: readonly string[],
