@@ -7,7 +7,10 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { addMonths } from "date-fns/addMonths";
 import { randomUUID } from "expo-crypto";
 
-/** "cancel" makes `purchase` resolve to null. "fail" makes `purchase` and `restore` reject. */
+/**
+ * "cancel" makes `purchase` resolve to null, "fail" makes `purchase` and `restore` reject, and
+ * "no-plans" makes `getPlans` reject.
+ */
 const MODE_KEY = "stand-in.billing.mode";
 /** The store account's receipt, which `restore` returns. */
 const ACCOUNT_RECEIPT_KEY = "stand-in.billing.account-receipt";
@@ -20,17 +23,20 @@ const PLANS: BillingPlan[] = [
 ];
 
 export const localBilling: BillingService = {
-  getPlans: async () => PLANS,
+  async getPlans() {
+    await throwIfModeIs("no-plans");
+    return PLANS;
+  },
 
   async purchase(planId) {
-    await throwIfFailing();
+    await throwIfModeIs("fail");
     if ((await AsyncStorage.getItem(MODE_KEY)) === "cancel") return null;
     const expiresAt = addMonths(Date.now(), planId === "yearly" ? 12 : 1);
     return storeReceipt(JSON.stringify({ localPurchaseId: randomUUID(), planId, expiresAt }));
   },
 
   async restore() {
-    await throwIfFailing();
+    await throwIfModeIs("fail");
     const receipt = await AsyncStorage.getItem(ACCOUNT_RECEIPT_KEY);
     return receipt ? storeReceipt(receipt) : null;
   },
@@ -42,8 +48,8 @@ export const localBilling: BillingService = {
   },
 };
 
-async function throwIfFailing(): Promise<void> {
-  if ((await AsyncStorage.getItem(MODE_KEY)) === "fail") throw new Error(`${MODE_KEY} is "fail".`);
+async function throwIfModeIs(mode: string): Promise<void> {
+  if ((await AsyncStorage.getItem(MODE_KEY)) === mode) throw new Error(`${MODE_KEY} is "${mode}".`);
 }
 
 async function storeReceipt(receipt: string): Promise<Entitlement> {

@@ -115,6 +115,17 @@ test.describe("when a save returns 402", () => {
   });
 });
 
+test("prices that failed to load can be requested again", async ({ phone }) => {
+  await phone.open(user, "/settings");
+  await setStandInValue(phone, "billing.mode", "no-plans");
+  await phone.tap("Go Pro");
+  await expect(phone.role("alert")).toContainText("The store did not send its prices.");
+
+  await setStandInValue(phone, "billing.mode", "");
+  await phone.tap("Try again");
+  await expect(phone.button("Subscribe")).toBeVisible();
+});
+
 async function purchaseWithoutServer(phone) {
   await phone.page.route("**/api/billing/entitlement", (route) => route.abort(), { times: 1 });
   await phone.tap("Subscribe");

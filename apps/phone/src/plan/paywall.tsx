@@ -7,8 +7,8 @@ import type { PaidFeature } from "@homesum/domain/plan/limits.ts";
 import { type ReactNode, useEffect, useEffectEvent } from "react";
 import { useTranslation } from "react-i18next";
 import { useServices } from "../platform/services.ts";
+import { CheckoutPanel } from "./checkout-panel.tsx";
 import { PlanBenefits } from "./plan-benefits.tsx";
-import { PurchaseSheet } from "./purchase-sheet.tsx";
 
 /** Resolves to whether the user upgraded. `feature` is the limit that was reached, if any. */
 export async function presentPaywall(feature?: PaidFeature): Promise<boolean> {
@@ -39,12 +39,14 @@ function Paywall({ feature, onUpgrade }: PaywallProps): ReactNode {
     if (isUpgraded) completeUpgrade();
   }, [isUpgraded]);
 
-  const benefits = <PlanBenefits feature={feature} />;
-  if (billing) return <PurchaseSheet billing={billing}>{benefits}</PurchaseSheet>;
   return (
     <Sheet title={t("name")}>
-      {benefits}
-      <Words variant="strong">{t("unavailable")}</Words>
+      <PlanBenefits feature={feature} />
+      {billing ? (
+        <CheckoutPanel billing={billing} />
+      ) : (
+        <Words variant="strong">{t("unavailable")}</Words>
+      )}
     </Sheet>
   );
 }

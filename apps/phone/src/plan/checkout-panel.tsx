@@ -1,7 +1,6 @@
 import { ActionButton } from "@homesum/components/controls/action-button.tsx";
 import { Notice } from "@homesum/components/feedback/notice.tsx";
 import { Bone } from "@homesum/components/feedback/skeleton.tsx";
-import { Sheet } from "@homesum/components/overlays/sheet.tsx";
 import { Caption, Words } from "@homesum/components/text/words.tsx";
 import { useQuery } from "@tanstack/react-query";
 import { type ReactNode, useState } from "react";
@@ -11,9 +10,7 @@ import { describeFailure } from "../shell/failure-words.ts";
 import { PlanOptions } from "./plan-options.tsx";
 import { type CheckoutResult, useCheckout } from "./use-checkout.ts";
 
-type PurchaseSheetProps = { billing: BillingService; children: ReactNode };
-
-export function PurchaseSheet({ billing, children }: PurchaseSheetProps): ReactNode {
+export function CheckoutPanel({ billing }: { billing: BillingService }): ReactNode {
   const { t } = useTranslation("plan");
   const plans = useQuery({
     queryKey: ["billing-plans"],
@@ -23,24 +20,38 @@ export function PurchaseSheet({ billing, children }: PurchaseSheetProps): ReactN
   const [pickedPlan, setPickedPlan] = useState<BillingPlan>();
   const plan = pickedPlan ?? plans.data?.[0];
   const checkout = useCheckout(billing);
+  const isUnclaimed = checkout.result?.status === "unclaimed";
 
-  const footer = (
+  // Subscribe scrolls with the content, so that a small screen never shows it before the price.
+  return (
     <>
+      {plans.isPending && <Bone height={96} />}
+      {plans.data && plan && (
+        <PlanOptions plans={plans.data} selectedId={plan.id} onSelect={setPickedPlan} />
+      )}
+      {!plans.isPending && !plan && (
+        <Notice
+          kind="failure"
+          action={{ label: t("reloadPrices"), onPress: () => plans.refetch() }}
+        >
+          {t("noPrices")}
+        </Notice>
+      )}
+      <Caption>{t("terms")}</Caption>
       {checkout.result && <CheckoutMessage result={checkout.result} />}
-      {checkout.result?.status === "unclaimed" ? (
+      {isUnclaimed && (
         <ActionButton
           label={t("activate")}
           busy={checkout.isPending}
           onPress={checkout.retryClaim}
         />
-      ) : (
-        plan && (
-          <ActionButton
-            label={t("subscribe")}
-            busy={checkout.isPending}
-            onPress={() => checkout.purchasePlan(plan.id)}
-          />
-        )
+      )}
+      {plan && !isUnclaimed && (
+        <ActionButton
+          label={t("subscribe")}
+          busy={checkout.isPending}
+          onPress={() => checkout.purchasePlan(plan.id)}
+        />
       )}
       <ActionButton
         compact
@@ -50,21 +61,6 @@ export function PurchaseSheet({ billing, children }: PurchaseSheetProps): ReactN
         onPress={checkout.restorePurchase}
       />
     </>
-  );
-  return (
-    <Sheet title={t("name")} footer={footer}>
-      {children}
-      {plans.isPending && <Bone height={96} />}
-      {plans.data && plan && (
-        <PlanOptions plans={plans.data} selectedId={plan.id} onSelect={setPickedPlan} />
-      )}
-      {!plans.isPending && !plan && (
-        <Notice kind="failure" action={{ label: t("reloadPrices"), onPress: plans.refetch }}>
-          {t("noPrices")}
-        </Notice>
-      )}
-      <Caption>{t("terms")}</Caption>
-    </Sheet>
   );
 }
 
