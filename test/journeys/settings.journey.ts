@@ -3,6 +3,7 @@ import { TODAY } from "../support/test-server.ts";
 import { pickCurrency } from "./pages/account-editor.ts";
 import { home } from "./pages/home.ts";
 import { getPaywall } from "./pages/paywall.ts";
+import { signOut } from "./pages/sign-out.ts";
 import { expect, test } from "./support/fixtures.ts";
 import { expectSound } from "./support/soundness.ts";
 
@@ -96,9 +97,7 @@ test("signing out offline clears the device, and revokes the session on reconnec
   phone,
 }) => {
   await phone.setOffline(true);
-  await phone.tap("Sign out");
-  await phone.role("alertdialog").getByRole("button", { name: "Sign out" }).click();
-  await expect(phone.field("Email")).toBeVisible();
+  await signOut(phone);
   expect(await phone.stored()).toEqual({});
 
   await phone.setOffline(false);

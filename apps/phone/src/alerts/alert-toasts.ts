@@ -10,8 +10,14 @@ export function useAlertToasts(): void {
   useEffect(
     () =>
       push?.onReceive(({ body }) =>
-        showToast(body, { label: t("openPlanning"), onPress: () => router.navigate("/planning") }),
+        showToast(body, { label: t("openPlanning"), onPress: openPlanning }),
       ),
     [push, t],
   );
+}
+
+function openPlanning(): void {
+  // From a screen above the tabs, `navigate` would push a second tab navigator.
+  if (router.canDismiss()) router.dismissTo("/planning");
+  else router.navigate("/planning");
 }
