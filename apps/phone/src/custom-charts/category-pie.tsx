@@ -38,11 +38,13 @@ export function CategoryPie({ pie, currency }: { pie: Pie; currency: string }): 
   return (
     <Section title={kind} aside={<Figure amount={pie.total} currency={currency} size="medium" />}>
       <PieChart summary={summary} slices={slices} />
-      {slices.map(({ categoryId, name, color, amount, percentText }) => (
+      {slices.map(({ categoryId, name, emoji, color, amount, percentText }) => (
         <Row key={categoryId ?? name} spread accessible testID="pie-legend-row">
           <Row style={styles.label}>
             <View style={[styles.swatch, { backgroundColor: color }]} />
-            <Words>{name}</Words>
+            <Words>
+              {emoji} {name}
+            </Words>
             <Caption style={styles.percent}>{percentText}</Caption>
           </Row>
           <Figure amount={amount} currency={currency} bare />

@@ -1,22 +1,17 @@
 import { BarChart } from "@homesum/components/charts/bar-chart.tsx";
 import { LineChart } from "@homesum/components/charts/line-chart.tsx";
 import { Column } from "@homesum/components/layout/flow.tsx";
-import type { CategoryKind } from "@homesum/domain/categories/schemas.ts";
-import type { Grouping } from "@homesum/domain/dates/periods.ts";
 import { MAX_BAR_PERIOD_COUNT, paginatePeriods } from "@homesum/domain/reports/presentation.ts";
 import type { Report } from "@homesum/domain/reports/schemas.ts";
 import { type ReactNode, useMemo, useState } from "react";
 import { formatPeriodSpan } from "./format-period-span.ts";
 import { PeriodPager } from "./period-pager.tsx";
-import { buildPeriodSeries } from "./period-series.ts";
+import { buildPeriodSeries, type PeriodChartOptions } from "./period-series.ts";
 import { PeriodTotals } from "./period-totals.tsx";
 
-type PeriodChartProps = {
-  type: "line" | "bar";
+type PeriodChartProps = PeriodChartOptions & {
   /** Must contain at least one period. */
   report: Report;
-  grouping: Grouping;
-  kinds: readonly CategoryKind[];
 };
 
 /** Plots the periods of `report`, above the totals of the selected period or the whole report. */
@@ -32,15 +27,15 @@ export function PeriodChart({ type, report, grouping, kinds }: PeriodChartProps)
   const pageIndex = Math.min(requestedPageIndex ?? lastPageIndex, lastPageIndex);
   const periods = pages[pageIndex] ?? report.periods;
   const data = useMemo(
-    () => buildPeriodSeries({ periods, currency }, grouping, kinds),
-    [periods, currency, grouping, kinds],
+    () => buildPeriodSeries({ periods, currency }, { type, grouping, kinds }),
+    [periods, currency, type, grouping, kinds],
   );
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
   const selectedPeriod = selectedIndex === null ? undefined : periods[selectedIndex];
   const Chart = type === "bar" ? BarChart : LineChart;
 
   return (
-    <Column gap={8}>
+    <Column>
       {pages.length > 1 && (
         <PeriodPager
           title={formatPeriodSpan(periods)}
@@ -53,7 +48,7 @@ export function PeriodChart({ type, report, grouping, kinds }: PeriodChartProps)
       <PeriodTotals
         title={formatPeriodSpan(selectedPeriod ? [selectedPeriod] : report.periods)}
         totals={selectedPeriod ?? report}
-        kinds={kinds}
+        series={data.series}
         currency={currency}
       />
     </Column>

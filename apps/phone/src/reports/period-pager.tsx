@@ -21,7 +21,7 @@ export function PeriodPager({
 }: PeriodPagerProps): ReactNode {
   const { t } = useTranslation("reports");
   return (
-    <Row gap={0} style={{ marginTop: -8, marginHorizontal: -8 }}>
+    <Row gap={0} style={{ margin: -8 }}>
       <IconAction
         icon={CaretLeftIcon}
         label={t("previousPage")}

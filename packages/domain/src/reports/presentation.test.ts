@@ -3,6 +3,7 @@ import { expect, test } from "vitest";
 import {
   addPercentages,
   findCategoryLine,
+  getDefaultGrouping,
   getPeriodStart,
   paginatePeriods,
 } from "./presentation.ts";
@@ -38,6 +39,16 @@ test.each([
   ["2027-03-15", "2027-03-15"],
 ])("the period %s starts on %s", (period, expected) => {
   expect(getPeriodStart(period)).toBe(expected);
+});
+
+test.each([
+  ["1m", "day"],
+  ["all", "month"],
+  ["2026-03-01..2026-03-31", "day"],
+  ["2026-01-01..2026-06-30", "month"],
+  ["2016-01-01..2026-06-30", "year"],
+])("the default grouping of the range %s is %s", (range, expected) => {
+  expect(getDefaultGrouping(range)).toBe(expected);
 });
 
 test("pages contain every period once, in order", () => {
