@@ -1,4 +1,5 @@
 import { TODAY } from "../support/test-server.ts";
+import { listTransactions, saveForm } from "./pages/transaction-form.ts";
 import { expect, test } from "./support/fixtures.ts";
 import { expectSound } from "./support/soundness.ts";
 
@@ -62,6 +63,41 @@ test("deleting a category states the consequences before it applies them", async
   await expect(phone.button("Add category")).toBeVisible();
   await expect(phone.text(/Business|Software/)).toHaveCount(0);
   expect((await user.get(`/transactions/${transaction.id}`)).categoryId).toBeNull();
+});
+
+test("a category added from the transaction form is selected, and the typed values stay", async ({
+  phone,
+}) => {
+  await user.addAccount("EUR");
+  await phone.open(user, "/transactions/new");
+  await phone.fill("You spend", "14.99");
+  await phone.fill("Note", "Day pass");
+  await phone.tap(/^Category:/);
+  await phone.search("Coworking");
+  await phone.tap("New category “Coworking”");
+  await phone.tap("Save category");
+  await expect(phone.button("Category: Coworking")).toBeVisible();
+  await saveForm(phone);
+
+  const { id: categoryId } = await findCategory("Coworking");
+  expect(await listTransactions(user)).toMatchObject([
+    { amount: "14.99", note: "Day pass", categoryId },
+  ]);
+});
+
+test("the picker lists the most used categories first, and the rest alphabetically", async ({
+  phone,
+}) => {
+  const { id: categoryId } = await user.addCategory("Trains", await findCategory("Travel"));
+  await user.add("expense", await user.addAccount("EUR"), "9", TODAY, { categoryId });
+  await phone.open(user, "/transactions/new");
+  await phone.tap(/^Category:/);
+  await expect(phone.role("radio")).toContainText([
+    "Uncategorized",
+    "TrainsTravel",
+    "Eating out",
+    "Groceries",
+  ]);
 });
 
 test("the layout holds a tree that is eight levels deep, with long names", async ({ phone }) => {

@@ -1,4 +1,5 @@
 import { TODAY } from "../support/test-server.ts";
+import { getPaywall } from "./pages/paywall.ts";
 import { expect, test } from "./support/fixtures.ts";
 import { expectSound } from "./support/soundness.ts";
 
@@ -30,7 +31,7 @@ test("Check 12, Charts: a third chart on the free tier opens the Paywall", async
   }
   await phone.tap("New chart");
 
-  await expect(phone.sheet("Homesum Pro")).toContainText("The free plan holds 2 custom charts.");
+  await expect(getPaywall(phone)).toContainText("The free plan holds 2 custom charts.");
 });
 
 test("a new chart plots only its selected accounts and categories", async ({ phone }) => {

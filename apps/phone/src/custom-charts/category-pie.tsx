@@ -22,7 +22,7 @@ export function CategoryPie({ pie, currency }: { pie: Pie; currency: string }): 
     const percentText = writePercent(slice.percent, figureText.marks, PERCENT_DECIMALS, false);
     return {
       ...slice,
-      name,
+      legendText: `${slice.emoji} ${name}`,
       percent: slice.percent.toNumber(),
       percentText,
       centerText: `${slice.emoji}\n${percentText}`,
@@ -38,16 +38,18 @@ export function CategoryPie({ pie, currency }: { pie: Pie; currency: string }): 
   return (
     <Section title={kind} aside={<Figure amount={pie.total} currency={currency} size="medium" />}>
       <PieChart summary={summary} slices={slices} />
-      {slices.map(({ categoryId, name, emoji, color, amount, percentText }) => (
-        <Row key={categoryId ?? name} spread accessible testID="pie-legend-row">
-          <Row style={styles.label}>
-            <View style={[styles.swatch, { backgroundColor: color }]} />
-            <Words>
-              {emoji} {name}
-            </Words>
-            <Caption style={styles.percent}>{percentText}</Caption>
+      {slices.map(({ categoryId, legendText, color, amount, percentText }) => (
+        <Row key={categoryId ?? legendText} spread accessible testID="pie-legend-row">
+          <View style={[styles.swatch, { backgroundColor: color }]} />
+          <View style={styles.name}>
+            <Words>{legendText}</Words>
+          </View>
+          <Row wrap style={styles.figures}>
+            <Figure amount={amount} currency={currency} bare />
+            <Caption align="right" style={styles.percent}>
+              {percentText}
+            </Caption>
           </Row>
-          <Figure amount={amount} currency={currency} bare />
         </Row>
       ))}
     </Section>
@@ -55,7 +57,8 @@ export function CategoryPie({ pie, currency }: { pie: Pie; currency: string }): 
 }
 
 const styles = StyleSheet.create({
-  label: { maxWidth: "100%" },
   swatch: { width: 12, height: 12, borderRadius: 4 },
-  percent: { flexShrink: 0 },
+  name: { flexGrow: 1, flexBasis: "40%" },
+  figures: { marginLeft: "auto", maxWidth: "100%", justifyContent: "flex-end", rowGap: 0 },
+  percent: { minWidth: 44 },
 });

@@ -4,6 +4,9 @@ import type { LineChartData } from "./line-chart-data.ts";
 import { computeLineLayout, type LineLayout } from "./line-layout.ts";
 import { clamp } from "./scales.ts";
 
+/** The first and last date labels may extend this far past the chart, to stay centered. */
+const CARD_PADDING = 14;
+
 /** A line layout whose value axis starts at zero, with each date centered in an equal-width band. */
 export function computeBarLayout(
   data: LineChartData,
@@ -32,7 +35,10 @@ export function computeBarLayout(
       .filter(({ date }) => dates.includes(date))
       .map((tick) => {
         const left = getCenterX(dates.indexOf(tick.date)) - tick.width / 2;
-        return { ...tick, left: clamp(left, 0, plotWidth - tick.width) };
+        return {
+          ...tick,
+          left: clamp(left, -CARD_PADDING, chartWidth + CARD_PADDING - tick.width),
+        };
       }),
   };
 }
