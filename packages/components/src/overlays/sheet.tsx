@@ -2,7 +2,7 @@ import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import { XIcon } from "phosphor-react-native/src/icons/X";
 import { type ReactNode, useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { type LayoutChangeEvent, StyleSheet, View } from "react-native";
+import { type LayoutChangeEvent, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconAction } from "../controls/icon-action.tsx";
 import { Row } from "../layout/flow.tsx";
@@ -36,6 +36,7 @@ export function Sheet({ title, aside, footer, unsaved, tall, children }: SheetPr
   const { dismiss, leaving } = useOverlay();
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const windowHeight = useWindowDimensions().height;
   const sheet = useRef<BottomSheet>(null);
   const [room, measureRoom] = useHeight();
   const [head, measureHead] = useHeight();
@@ -84,7 +85,9 @@ export function Sheet({ title, aside, footer, unsaved, tall, children }: SheetPr
             </Row>
           </View>
           {tall ? (
-            <View style={styles.fill}>{children}</View>
+            // BottomSheet's content is unbounded until its first layout, so without `maxHeight`
+            // a virtualized list would render every row.
+            <View style={[styles.fill, { maxHeight: windowHeight }]}>{children}</View>
           ) : (
             <BottomSheetScrollView
               keyboardShouldPersistTaps="handled"
