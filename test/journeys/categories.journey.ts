@@ -100,6 +100,26 @@ test("the picker lists the most used categories first, and the rest alphabetical
   ]);
 });
 
+test("the picker never renders all of 500 categories at once", async ({ phone, server }) => {
+  await server.sql`
+    insert into categories (user_id, id, kind, name, emoji, color)
+    select ${user.id}, gen_random_uuid(), 'expense', 'Client ' || number, '💼', '#2e9e6f'
+    from generate_series(1, 500) as number`;
+  await user.addAccount("EUR");
+  await phone.open(user, "/transactions/new");
+  await phone.page.evaluate(() => {
+    globalThis.maxRowCount = 0;
+    new MutationObserver(() => {
+      const rowCount = document.querySelectorAll("[role=radio]").length;
+      globalThis.maxRowCount = Math.max(globalThis.maxRowCount, rowCount);
+    }).observe(document.body, { childList: true, subtree: true });
+  });
+  await phone.tap(/^Category:/);
+
+  await expect(phone.role("radio", "Client 100")).toBeVisible();
+  expect(await phone.page.evaluate(() => globalThis.maxRowCount)).toBeLessThan(100);
+});
+
 test("the layout holds a tree that is eight levels deep, with long names", async ({ phone }) => {
   let parent = await user.addCategory("A".repeat(40));
   for (let level = 2; level <= 8; level++) {

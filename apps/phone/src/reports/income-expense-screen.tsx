@@ -70,7 +70,6 @@ export function IncomeExpenseScreen(): ReactNode {
       <Loaded reading={reportQuery} skeleton={<Bone height={LINE_CHART_HEIGHT} />}>
         {renderChart}
       </Loaded>
-      {reportQuery.isLoadingError && <GroupingSelector value={grouping} onChange={setGrouping} />}
     </ListScreen>
   );
 }

@@ -8,6 +8,7 @@ import { writePercent } from "@homesum/domain/money/format.ts";
 import { PERCENT_DECIMALS } from "@homesum/domain/reports/presentation.ts";
 import type { CategoryLine } from "@homesum/domain/reports/schemas.ts";
 import { CaretRightIcon } from "phosphor-react-native/src/icons/CaretRight";
+import { QuestionMarkIcon } from "phosphor-react-native/src/icons/QuestionMark";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
@@ -26,7 +27,13 @@ export function ShareRow({ title, line, currency, onPress }: ShareRowProps): Rea
   return (
     <ListRow
       testID="category-share"
-      leading={<Tile emoji={line.emoji} color={line.color} />}
+      leading={
+        line.categoryId === null ? (
+          <Tile icon={QuestionMarkIcon} />
+        ) : (
+          <Tile emoji={line.emoji} color={line.color} />
+        )
+      }
       title={title}
       subtitle={writePercent(line.percent, marks, PERCENT_DECIMALS, false)}
       accessory={
