@@ -53,6 +53,17 @@ test("income is saved with its subcategory, date and note", async ({ phone }) =>
   ]);
 });
 
+test("adding a category from the form keeps the typed amount", async ({ phone }) => {
+  await phone.open(user, "/transactions/new");
+  await phone.fill("You spend", "45");
+  await phone.tap(/^Category:/);
+  await phone.search("Pottery");
+  await phone.tap(/Pottery/);
+  await phone.tap("Save category");
+  await expect(phone.button("Category: Pottery")).toBeVisible();
+  await expect(phone.field("You spend")).toHaveValue("45");
+});
+
 test("the account picker ranks by usage and omits archived accounts", async ({ phone }) => {
   const archived = await user.addAccount("EUR", "0", { name: "Closed" });
   await user.patch(`/accounts/${archived.id}`, { archived: true });
