@@ -37,13 +37,13 @@ import { AccountLine } from "./account-line.tsx";
 /** A longer amount gets a line to itself. */
 const SHORT_AMOUNT = 10;
 
-/** Without `account`, it makes a new one. */
+/** Creates an account if `account` is undefined. */
 export function AccountEditor({ account }: { account?: Account }): ReactNode {
   const { t } = useTranslation("accounts");
   const form = useAccountForm(account, useOverlay().dismiss);
   const { name, kind, currency, openingBalance, openingDate, emoji, color } = form.values;
   const today = useToday();
-  const write = useFigureText();
+  const figureText = useFigureText();
   const primary = usePrimaryCurrency();
   const rates = useDayRates().data;
   const rate = rates && convert(ONE, currency, primary, rates);
@@ -109,7 +109,7 @@ export function AccountEditor({ account }: { account?: Account }): ReactNode {
         <Row wrap gap={10} style={{ alignItems: "flex-start" }}>
           <View style={{ flexGrow: 1, maxWidth: "100%" }}>
             <SelectBox
-              label={t("editor.currency")}
+              label={t(isLocked ? "editor.lockedCurrency" : "editor.currency")}
               text={[...new Set([currency, describeCurrency(currency).name])].join(" · ")}
               icon={isLocked ? LockSimpleIcon : undefined}
               error={form.field("currency").error}
@@ -134,7 +134,7 @@ export function AccountEditor({ account }: { account?: Account }): ReactNode {
             <Caption tone="caution">{t("editor.noRate", { code: currency })}</Caption>
           )}
           {rate && currency !== primary && (
-            <Caption>{write.rate({ base: currency, quote: primary, rate })}</Caption>
+            <Caption>{figureText.rate({ base: currency, quote: primary, rate })}</Caption>
           )}
           <ActionButton
             compact

@@ -40,7 +40,7 @@ export function AccountTopBar({ account }: { account: Account }): ReactNode {
   }
 
   return (
-    <TopBar onLeave={goBack}>
+    <TopBar scrolledTitle={account.name} onLeave={goBack}>
       {(isFetchingUsage || isMutating) && <SlowSpinner size={18} />}
       <IconAction
         icon={PencilSimpleIcon}

@@ -22,13 +22,17 @@ export function useConfirmDelete(account: Account): (usage: AccountUsage) => Pro
     goals,
   }: AccountUsage): string {
     const deletedCount = transactions - transfers;
-    const consequences = [
+    const deletionLines = [
       deletedCount > 0 && t("transactions", { count: deletedCount }),
       schedules > 0 && t("schedules", { count: schedules }),
       goals > 0 && t("goals"),
-      transfers > 0 && t("transfers", { count: transfers }),
     ];
-    return `${consequences.filter(Boolean).join("\n")}\n\n${t("warning")}`.trim();
+    const paragraphs = [
+      deletionLines.filter(Boolean).join("\n"),
+      transfers > 0 && t("transfers", { count: transfers }),
+      t("warning"),
+    ];
+    return paragraphs.filter(Boolean).join("\n\n");
   }
 
   return async function confirmDelete(usage) {

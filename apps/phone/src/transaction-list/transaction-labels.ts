@@ -53,17 +53,20 @@ export function useTransactionLabels({
     return t("customRate", { rate: figureText.rate({ base, quote, rate: new Exact(customRate) }) });
   }
 
-  const details = [
+  const metadata = [
     isUpcoming && writeDate(transaction.date),
-    note && describeTransaction(),
     !viewedAccountId && type !== "transfer" && source?.name,
+    transaction.scheduleId && t("scheduled"),
+  ];
+  const subtitleLines = [
+    note && describeTransaction(),
+    metadata.filter(Boolean).join(" · "),
     describeOtherAmount(),
     describeCustomRate(),
-    transaction.scheduleId && t("scheduled"),
   ];
   return {
     title: note ? truncateNote(note) : describeTransaction(),
-    subtitle: details.filter(Boolean).join(" · "),
+    subtitle: subtitleLines.filter(Boolean).join("\n"),
   };
 }
 

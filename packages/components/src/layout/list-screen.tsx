@@ -1,10 +1,11 @@
 import { FlashList, type FlashListProps } from "@shopify/flash-list";
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 import { useColors } from "../theme/colors.ts";
 import { GUTTER } from "../theme/metrics.ts";
 import { Column } from "./flow.tsx";
 import { Masthead, ScreenFrame, type ScreenParts, usePullToRefresh } from "./screen-frame.tsx";
+import { HeaderScrolledContext } from "./top-bar.tsx";
 
 type ListScreenProps<Item> = ScreenParts &
   Pick<
@@ -21,6 +22,7 @@ type ListScreenProps<Item> = ScreenParts &
 
 const INSET = { paddingHorizontal: GUTTER };
 const PREFETCH_VIEWPORT_COUNT = 2;
+const HEADER_TITLE_HEIGHT = 48;
 
 /** A `Screen` whose panel ends in a list of any length. */
 export function ListScreen<Item>({
@@ -34,12 +36,19 @@ export function ListScreen<Item>({
   below,
   ...list
 }: ListScreenProps<Item>): ReactNode {
+  const [isHeaderScrolled, setHeaderScrolled] = useState(false);
   return (
-    <ScreenFrame bar={bar} footer={footer}>
+    <ScreenFrame
+      bar={<HeaderScrolledContext value={isHeaderScrolled}>{bar}</HeaderScrolledContext>}
+      footer={footer}
+    >
       <FlashList
         key={scrollResetKey}
         {...list}
         onEndReachedThreshold={PREFETCH_VIEWPORT_COUNT}
+        onScroll={({ nativeEvent }) =>
+          setHeaderScrolled(nativeEvent.contentOffset.y > HEADER_TITLE_HEIGHT)
+        }
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
