@@ -87,6 +87,32 @@ test("a row names its schedule origin and its custom rate", async () => {
   );
 });
 
+test("Add saves a transaction on this account", async ({ phone }) => {
+  await user.addAccount("EUR", "0", { name: "Alphabetically first" });
+  await detail.open(user, account);
+  await phone.tap("Add a transaction");
+  await phone.fill("You spend", "25");
+  await phone.tap("Save expense");
+  await expect(detail.rows).toHaveText(["Expense−25.0023.00 EUR"]);
+  await expect(detail.balance).toHaveText("975.00 USD");
+});
+
+test("Transfer opens a transfer from this account", async ({ phone }) => {
+  await user.addAccount("EUR", "0", { name: "Alphabetically first" });
+  await detail.open(user, account);
+  await phone.tap("Transfer");
+  await expect(phone.button(/^From account: Client income/)).toBeVisible();
+});
+
+test("a row opens its transaction, and shows the edit on return", async ({ phone }) => {
+  await user.add("expense", account, "10", TODAY);
+  await detail.open(user, account);
+  await detail.rows.click();
+  await phone.fill("Note", "Espresso");
+  await phone.tap("Save expense");
+  await expect(detail.getRow("Espresso")).toBeInViewport();
+});
+
 test("editing the name updates the header", async ({ phone }) => {
   await detail.open(user, account);
   await phone.tap("Edit account");

@@ -4,7 +4,6 @@ import { parseOrRefuse, refuseProblems } from "@homesum/domain/api/refusal.ts";
 import { type Goal, type GoalStanding, goalDraftSchema } from "@homesum/domain/goals/schemas.ts";
 import { goalStanding } from "@homesum/domain/goals/standing.ts";
 import { decimalsProblem } from "@homesum/domain/money/amount-rules.ts";
-import { signOf } from "@homesum/domain/money/decimal.ts";
 import { useCurrentAccount } from "../accounts/current-account.ts";
 import { useRowId } from "../forms/row-id.ts";
 import { useTypedAmounts } from "../forms/typed-amounts.ts";
@@ -48,8 +47,7 @@ export function useGoalForm(
   });
   const { accountId, currency, deadline } = editor.values;
   const account = useCurrentAccount(accountId) ?? initialAccount;
-  const target = typedAmounts.read(editor.values.target, currency);
-  const isTargetValid = target !== null && signOf(target) > 0;
+  const target = typedAmounts.readPositive(editor.values.target, currency);
 
   function changeAccount(nextAccount: Account): void {
     // A stored target of 5,000 USD must not become 5,000 VND.
@@ -65,6 +63,6 @@ export function useGoalForm(
     ...editor,
     account,
     changeAccount,
-    standing: isTargetValid ? goalStanding({ target, deadline }, account, today) : null,
+    standing: target ? goalStanding({ target, deadline }, account, today) : null,
   };
 }

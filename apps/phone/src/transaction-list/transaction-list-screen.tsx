@@ -1,16 +1,11 @@
-import {
-  evictLaterPages,
-  type TransactionListFilter,
-  useTransactionPages,
-} from "@homesum/api-client/transaction-list.ts";
+import type { TransactionListFilter } from "@homesum/api-client/transaction-list.ts";
 import { SlowSpinner } from "@homesum/components/feedback/slow-spinner.tsx";
 import { CardSlice } from "@homesum/components/layout/cards.tsx";
 import { Column } from "@homesum/components/layout/flow.tsx";
 import { ListScreen } from "@homesum/components/layout/list-screen.tsx";
 import type { ScreenParts } from "@homesum/components/layout/screen-frame.tsx";
 import { GUTTER } from "@homesum/components/theme/metrics.ts";
-import { useQueryClient } from "@tanstack/react-query";
-import { type ReactNode, useEffect, useMemo, useState } from "react";
+import { type ReactNode, useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useToday } from "../platform/today.ts";
 import { Pending } from "../shell/loaded.tsx";
@@ -19,6 +14,7 @@ import { DayHeading, UpcomingHeading } from "./list-headings.tsx";
 import { buildListItems, type ListItem } from "./list-items.ts";
 import { NextPageFooter } from "./next-page-footer.tsx";
 import { useRowLookups } from "./row-lookups.ts";
+import { useScrollPaging } from "./scroll-paging.ts";
 import { TransactionLine } from "./transaction-line.tsx";
 
 type TransactionListScreenProps = Pick<ScreenParts, "bar" | "header"> & {
@@ -34,20 +30,13 @@ type TransactionListScreenProps = Pick<ScreenParts, "bar" | "header"> & {
 
 /** A screen that pages through `GET /transactions` and groups the rows by day. */
 export function TransactionListScreen({
-  filter: { accountId, categoryId, type, from, to, q },
+  filter,
   emptyState,
   endOfList,
   children,
   ...screenParts
 }: TransactionListScreenProps): ReactNode {
-  const filter = useMemo(
-    () => ({ accountId, categoryId, type, from, to, q }),
-    [accountId, categoryId, type, from, to, q],
-  );
-  const query = useTransactionPages(filter);
-  const queryClient = useQueryClient();
-  useEffect(() => () => evictLaterPages(queryClient, filter), [queryClient, filter]);
-
+  const { query, onStartReached, onEndReached } = useScrollPaging(filter);
   const today = useToday();
   const { data: lookups, error: lookupsError } = useRowLookups();
   const [isUpcomingExpanded, setUpcomingExpanded] = useState(false);
@@ -56,8 +45,6 @@ export function TransactionListScreen({
     () => buildListItems(pages?.flatMap((page) => page.items) ?? [], today, isUpcomingExpanded),
     [pages, today, isUpcomingExpanded],
   );
-  // `fetchNextPage` would cancel a running refetch and append to outdated pages.
-  const canFetchNextPage = query.hasNextPage && !query.isFetching && !query.isError;
 
   function renderItem(item: ListItem): ReactNode {
     if (item.type === "dayHeading") return <DayHeading date={item.date} today={today} />;
@@ -77,7 +64,7 @@ export function TransactionListScreen({
             <TransactionLine
               transaction={item.transaction}
               lookups={lookups}
-              viewedAccountId={accountId}
+              viewedAccountId={filter.accountId}
               isUpcoming={item.transaction.date > today}
             />
           )}
@@ -107,8 +94,8 @@ export function TransactionListScreen({
       getItemType={(item) => item.type}
       renderRow={renderItem}
       onRefresh={useRefresh()}
-      onStartReached={() => evictLaterPages(queryClient, filter)}
-      onEndReached={canFetchNextPage ? () => query.fetchNextPage() : undefined}
+      onStartReached={onStartReached}
+      onEndReached={onEndReached}
       below={<Column>{renderFooter()}</Column>}
     >
       {children ? <Column style={styles.section}>{children}</Column> : null}
