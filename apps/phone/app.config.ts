@@ -3,12 +3,14 @@ import type { ConfigContext, ExpoConfig } from "expo/config";
 const GOOGLE_CLIENT_ID_SUFFIX = ".apps.googleusercontent.com";
 const GOOGLE_SETTINGS = ["EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID", "EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID"];
 
-/** Validates the build settings, and adds to `config` from app.json what depends on them. */
+/** Validates a release's build settings, and adds to `config` from app.json what depends on them. */
 export default function configureApp({ config }: ConfigContext): Partial<ExpoConfig> {
   // Expo sets NODE_ENV to "production" when it bundles a release.
-  if (process.env.NODE_ENV === "production") validateReleaseApiUrl();
-  validateAppleSetting();
-  validateGoogleSettings();
+  if (process.env.NODE_ENV === "production") {
+    validateApiUrl();
+    validateAppleSetting();
+    validateGoogleSettings();
+  }
   return {
     ...config,
     plugins: [
@@ -18,7 +20,7 @@ export default function configureApp({ config }: ConfigContext): Partial<ExpoCon
   };
 }
 
-function validateReleaseApiUrl(): void {
+function validateApiUrl(): void {
   const url = process.env.EXPO_PUBLIC_API_URL ?? "";
   if (!/^https:\/\/[^\s?#]+$/.test(url) || !URL.canParse(url))
     rejectSetting("EXPO_PUBLIC_API_URL", "the server's https:// URL in a release build");

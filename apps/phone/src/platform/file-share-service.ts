@@ -1,4 +1,4 @@
-export type RemoteFile = {
+type RemoteFile = {
   url: string;
   headers: Record<string, string>;
   name: string;

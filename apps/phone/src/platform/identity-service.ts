@@ -1,7 +1,7 @@
 import type { IdentityProvider } from "@homesum/domain/sign-in/schemas.ts";
 import type { ComponentType } from "react";
 
-export type IdentityCredential = {
+type IdentityCredential = {
   idToken: string;
   /** Prefills the email step if the server asks for an emailed code. */
   email: string | null;
