@@ -69,7 +69,11 @@ export function listUnpricedCodes({ unpriced }: DayClose): string[] {
   return unpriced.map(([code]) => code).sort();
 }
 
-function addHoldings(balances: readonly Holding[], holdings: readonly Holding[]): Holding[] {
+function addHoldings(
+  balances: readonly Holding[],
+  holdings: readonly Holding[],
+): readonly Holding[] {
+  if (holdings.length === 0) return balances;
   const sums = [...balances];
   for (const [code, amount] of holdings) {
     const index = sums.findIndex((sum) => sum[0] === code);

@@ -5,30 +5,32 @@ import { RATE_BASE, type RateSnapshot } from "./schemas.ts";
 /** The rates in force on one day. A currency with no rate is an ordinary result. */
 export type DayRates = (code: string) => RateSnapshot | undefined;
 
-type Price = { perDollar: Exact; inDollars: Exact };
-
-const DOLLAR: Price = { perDollar: ONE, inDollars: ONE };
-
 /**
  * Keeps a result of up to 32 whole digits correct to the 30 decimals that rounding trusts, while
  * typical products and sums fit the precision of `Exact` and skip its rounding step.
  */
 const RECIPROCAL_DIGITS = 64;
 
-/** Division is the most expensive operation, so each snapshot's reciprocal is computed once. */
-const prices = new WeakMap<RateSnapshot, Price>();
+/** Parsing and division are expensive, so each is done at most once per snapshot. */
+const parsedRates = new WeakMap<RateSnapshot, Exact>();
+const reciprocals = new WeakMap<RateSnapshot, Exact>();
 
-function getPrice(code: string, rates: DayRates): Price | undefined {
-  if (code === RATE_BASE) return DOLLAR;
-  const snapshot = rates(code);
-  if (!snapshot) return undefined;
-  let price = prices.get(snapshot);
-  if (!price) {
-    const perDollar = new Exact(snapshot.rate);
-    price = { perDollar, inDollars: ONE.div(perDollar).toSignificantDigits(RECIPROCAL_DIGITS) };
-    prices.set(snapshot, price);
+function getParsedRate(snapshot: RateSnapshot): Exact {
+  let rate = parsedRates.get(snapshot);
+  if (!rate) {
+    rate = new Exact(snapshot.rate);
+    parsedRates.set(snapshot, rate);
   }
-  return price;
+  return rate;
+}
+
+function getReciprocal(snapshot: RateSnapshot): Exact {
+  let reciprocal = reciprocals.get(snapshot);
+  if (!reciprocal) {
+    reciprocal = ONE.div(snapshot.rate).toSignificantDigits(RECIPROCAL_DIGITS);
+    reciprocals.set(snapshot, reciprocal);
+  }
+  return reciprocal;
 }
 
 export function dayRatesOf(snapshots: readonly RateSnapshot[]): DayRates {
@@ -58,13 +60,14 @@ export function worthOf(
     } else if (code === RATE_BASE) {
       dollars = addExact(dollars, amount);
     } else {
-      const price = getPrice(code, rates);
-      if (price) dollars = addExact(dollars, price.inDollars.times(amount));
+      const snapshot = rates(code);
+      if (snapshot) dollars = addExact(dollars, getReciprocal(snapshot).times(amount));
     }
   }
   if (dollars.isZero()) return native;
-  const target = getPrice(currency, rates);
-  return target ? addExact(native, dollars.times(target.perDollar)) : native;
+  if (currency === RATE_BASE) return addExact(native, dollars);
+  const target = rates(currency);
+  return target ? addExact(native, dollars.times(getParsedRate(target))) : native;
 }
 
 /** Unrounded, or null where a rate is missing. */
