@@ -1,5 +1,5 @@
 import { CODE_PATTERN, isCatalogued } from "@homesum/domain/currencies/catalogue.ts";
-import { parse } from "csv-parse/sync";
+import { forEachRecord } from "./csv-records.ts";
 import { UnreadableRates } from "./unreadable.ts";
 
 export type CsvLayout = {
@@ -32,10 +32,7 @@ export function findLayout(text: string): CsvLayout {
     bodyStart += line.length + 1;
     if (line.length > LONGEST_HEADER) break;
     for (const delimiter of DELIMITERS) {
-      const [cells = []] = parse(line, { delimiter, trim: true, skip_records_with_error: true });
-      const names = cells
-        .slice(0, cells.findLastIndex(Boolean) + 1)
-        .map((cell) => cell.trim().toUpperCase());
+      const names = parseColumnNames(line, delimiter);
       const columns = columnsOf(names);
       if (columns)
         candidates.push({ delimiter, headerLine: index + 1, bodyStart, names, ...columns });
@@ -49,6 +46,14 @@ export function findLayout(text: string): CsvLayout {
   throw new UnreadableRates(
     'Found neither JSON nor a CSV header such as "date,code,rate" or "Date,USD,JPY", in UTF-8.',
   );
+}
+
+function parseColumnNames(line: string, delimiter: string): string[] {
+  let names: string[] = [];
+  forEachRecord(line.trimEnd(), delimiter, ({ cells, hasMalformedQuotes }) => {
+    if (!hasMalformedQuotes) names = cells.slice(0, cells.findLastIndex(Boolean) + 1);
+  });
+  return names.map((name) => name.toUpperCase());
 }
 
 function columnsOf(

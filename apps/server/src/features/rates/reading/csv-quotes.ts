@@ -1,7 +1,7 @@
 import { CODE_PATTERN, isCatalogued } from "@homesum/domain/currencies/catalogue.ts";
 import type { PlainDate } from "@homesum/domain/dates/plain-date.ts";
-import { CsvError, parse } from "csv-parse/sync";
 import { type CsvLayout, findLayout } from "./csv-layout.ts";
+import { forEachRecord } from "./csv-records.ts";
 import { addQuote, NO_FIGURE, newQuoteSheet, type QuoteSheet, tooMany } from "./quote-sheet.ts";
 import { noteSkipped } from "./skipped.ts";
 import { UnreadableRates } from "./unreadable.ts";
@@ -19,7 +19,7 @@ export function readCsvQuotes(fileText: string): QuoteSheet {
   const { dates, decimalMark } = learnSpelling(text, layout);
   const sheet = newQuoteSheet();
 
-  eachRow(text, layout, (row) => {
+  forEachRow(text, layout, (row) => {
     if (isRemark(row)) return noteSkipped(sheet.skipped, "with text and no rates");
     const { cells, line } = row;
     const base = cells[layout.baseColumn]?.toUpperCase();
@@ -51,7 +51,7 @@ function learnSpelling(
   let hasComma = false;
   let cellCount = 0;
 
-  eachRow(text, layout, (row) => {
+  forEachRow(text, layout, (row) => {
     cellCount += layout.names.length;
     if (cellCount > MOST_CELLS) throw tooMany(MOST_CELLS, "cells");
     if (isRemark(row)) return;
@@ -74,30 +74,19 @@ function learnSpelling(
   return { dates: readDates(dateLines), decimalMark: marks.size === 1 ? [...marks][0] : undefined };
 }
 
-/** Keeps no row, so that memory follows the rates and not the cells. */
-function eachRow(text: string, layout: CsvLayout, visit: (row: Row) => void): void {
-  const { delimiter, headerLine, names, dateColumn } = layout;
-  try {
-    parse(text.slice(layout.bodyStart), {
-      delimiter,
-      trim: true,
-      relax_quotes: true,
-      relax_column_count: true,
-      skip_empty_lines: true,
-      skip_records_with_empty_values: true,
-      on_record(record, { lines }) {
-        const cells = record.map((cell) => cell.trim());
-        const repeatsHeader = names.every((name, column) => cells[column]?.toUpperCase() === name);
-        if (!repeatsHeader)
-          visit({ cells, dateText: cells[dateColumn] ?? "", line: headerLine + lines });
-        return null;
-      },
-    });
-  } catch (error) {
-    if (!(error instanceof CsvError)) throw error;
-    const line = headerLine + Number(error.lines);
-    throw new UnreadableRates("A quotation mark on or above this line is out of place.", { line });
-  }
+/** Visits the rows below the header, except empty rows and repeated headers. */
+function forEachRow(text: string, layout: CsvLayout, visit: (row: Row) => void): void {
+  const { bodyStart, delimiter, headerLine, names, dateColumn } = layout;
+  forEachRecord(text.slice(bodyStart).trimEnd(), delimiter, (record) => {
+    const { cells } = record;
+    const line = headerLine + record.line;
+    if (record.hasMalformedQuotes) {
+      throw new UnreadableRates("A quotation mark on this line is out of place.", { line });
+    }
+    const repeatsHeader = names.every((name, column) => cells[column]?.toUpperCase() === name);
+    if (cells.some(Boolean) && !repeatsHeader)
+      visit({ cells, dateText: cells[dateColumn] ?? "", line });
+  });
 }
 
 /** "Notes" could be a ticker, so it is the words below such a heading that give it away. */
