@@ -19,8 +19,10 @@ export function buildApi(runtime: Runtime): Hono {
       contentSecurityPolicy: { defaultSrc: ["'none'"], frameAncestors: ["'none'"] },
     }),
     neverCache,
-    cors({ origin: runtime.settings.ALLOWED_ORIGINS, maxAge: 7200 }),
   );
+  // Only where configured, because `cors` copies every response through a web stream.
+  const { ALLOWED_ORIGINS } = runtime.settings;
+  if (ALLOWED_ORIGINS.length > 0) api.use(cors({ origin: ALLOWED_ORIGINS, maxAge: 7200 }));
   // Not on GET: no handler reads its body, and `bodyLimit` constructs a costly web `Request`.
   api.on(
     ["POST", "PATCH", "DELETE"],

@@ -3,6 +3,7 @@ import { parseRequest } from "@homesum/domain/api/parse-request.ts";
 import { invalid } from "@homesum/domain/api/refusal.ts";
 import { getConnInfo } from "@hono/node-server/conninfo";
 import type { Context, Handler } from "hono";
+import { accepts } from "hono/accepts";
 import { readSessionProfile } from "../features/sign-in/sessions.ts";
 import type { Runtime } from "../runtime.ts";
 import { scopeOf, writeAs } from "../scope.ts";
@@ -37,7 +38,7 @@ export function dispatcher(runtime: Runtime): (route: Route) => Handler {
   return (route) => {
     const answer = answerer(route);
     return async (context) => {
-      const reply = await answer(context, callerOf(runtime, context));
+      const reply = await answer(context, getCaller(runtime, context));
       if (reply instanceof Response) return reply;
       if (!route.endpoint.reply) return context.body(null, 204);
       return context.json(reply, route.endpoint.creates ? 201 : 200);
@@ -54,11 +55,16 @@ async function readRequest(endpoint: Endpoint, { req }: Context): Promise<never>
   return parseRequest(endpoint, { id: req.param("id"), query: req.query(), body }) as never;
 }
 
-function callerOf(runtime: Runtime, context: Context): Caller {
+function getCaller(runtime: Runtime, context: Context): Caller {
   const token = /^Bearer +(\S+)$/i.exec(context.req.header("Authorization") ?? "")?.[1] ?? "";
-  // Each proxy appends the address that it saw, and whatever stands before those is the client's word.
+  // Each trusted proxy appends its peer's address. Earlier entries are client-supplied.
   const hops = context.req.header("X-Forwarded-For")?.split(",") ?? [];
   hops.push(getConnInfo(context).remote.address ?? "");
   const clientAddress = hops.at(-1 - runtime.settings.TRUSTED_PROXIES) ?? hops[0] ?? "";
-  return { runtime, token, clientAddress: clientAddress.trim() };
+  const encoding = accepts(context, {
+    header: "Accept-Encoding",
+    supports: ["gzip"],
+    default: "identity",
+  });
+  return { runtime, token, clientAddress: clientAddress.trim(), acceptsGzip: encoding === "gzip" };
 }

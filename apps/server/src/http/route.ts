@@ -3,7 +3,12 @@ import type { Runtime } from "../runtime.ts";
 import type { Scope } from "../scope.ts";
 import type { RateLimit } from "./rate-limit.ts";
 
-export type Caller = { runtime: Runtime; clientAddress: string; token: string };
+export type Caller = {
+  runtime: Runtime;
+  clientAddress: string;
+  token: string;
+  acceptsGzip: boolean;
+};
 
 /** A handler may answer with a `Response` of its own, to stream a file. */
 type Answer<E extends Endpoint> = Promise<ReplyOf<E> | Response>;

@@ -12,11 +12,15 @@ import { writeJson } from "./json.ts";
 const WRITERS = { json: writeJson, csv: writeCsv };
 
 /** Leaves the rest of the connection pool to other requests. */
-const inTurn = pLimit(2);
+const limitConcurrency = pLimit(2);
 
 /** The file waits in memory, compressed, so that a slow download holds no database connection. */
-export async function downloadExport(scope: Scope, format: ExportFormat): Promise<Response> {
-  const compressed = await inTurn(() =>
+export async function downloadExport(
+  scope: Scope,
+  format: ExportFormat,
+  acceptsGzip: boolean,
+): Promise<Response> {
+  const compressed = await limitConcurrency(() =>
     scope.db.transaction(
       async (db) => {
         // A planner that expects few rows of this user would sort them all again for each page.
@@ -27,8 +31,10 @@ export async function downloadExport(scope: Scope, format: ExportFormat): Promis
       { isolationLevel: "repeatable read", accessMode: "read only" },
     ),
   );
-  return new Response(ReadableStream.from(createGunzip().end(compressed)), {
+  const body = acceptsGzip ? compressed : ReadableStream.from(createGunzip().end(compressed));
+  return new Response(body, {
     headers: {
+      ...(acceptsGzip && { "Content-Encoding": "gzip" }),
       "Content-Type": `${EXPORT_MEDIA_TYPES[format]}; charset=utf-8`,
       "Content-Disposition": `attachment; filename="homesum-${scope.today}.${format}"`,
     },

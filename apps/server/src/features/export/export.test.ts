@@ -43,6 +43,16 @@ test("every table of a user's rows is exported or left out on purpose", async ()
   expect(JSON.stringify(exported)).not.toMatch(/secret|hash|token/i);
 });
 
+test.each([
+  ["gzip", "gzip"],
+  ["identity", null],
+])("Accept-Encoding %s gets Content-Encoding %s", async (accepted, expected) => {
+  const headers = { Authorization: `Bearer ${user.token}`, "Accept-Encoding": accepted };
+  const response = await fetch(`${server.url}/export`, { headers });
+  expect(response.headers.get("Content-Encoding")).toBe(expected);
+  expect(await response.json()).toMatchObject({ profile: { id: user.id } });
+});
+
 test("both formats keep every digit, on the free plan too", async () => {
   const [amount, toAmount] = ["0.000000000000000001", "99999999999999999999.123456789012345678"];
   const ether = await user.addAccount("ETH", "1.123456789012345678");

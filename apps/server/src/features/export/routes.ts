@@ -3,7 +3,11 @@ import { userRoute } from "../../http/route.ts";
 import { downloadExport } from "./download.ts";
 
 export const exportRoutes = [
-  userRoute(exportEndpoints.download, (scope, { query }) => downloadExport(scope, query.format), {
-    limit: { requests: 10, seconds: 60 },
-  }),
+  userRoute(
+    exportEndpoints.download,
+    (scope, { query }, { acceptsGzip }) => downloadExport(scope, query.format, acceptsGzip),
+    {
+      limit: { requests: 10, seconds: 60 },
+    },
+  ),
 ];

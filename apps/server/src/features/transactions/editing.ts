@@ -34,10 +34,12 @@ export async function createTransactions(
   given: readonly TransactionDraft[],
   locate: (refusal: Refusal, index: number) => Refusal = inBatchRow,
 ): Promise<Transaction[]> {
-  const context = await loadEntryContext(scope);
   const drafts = given.map((draft) => ({ ...draft, id: draft.id ?? randomUUID() }));
   const ids = drafts.map((draft) => draft.id);
-  const earlier = await findTransactions(scope, ids);
+  const [context, earlier] = await Promise.all([
+    loadEntryContext(scope),
+    findTransactions(scope, ids),
+  ]);
 
   const stored = new Map(earlier.map((row) => [row.id, row]));
   const fresh = new Map<string, TransactionDraft>();
