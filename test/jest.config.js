@@ -27,6 +27,7 @@ export default {
     preset: `jest-expo/${platform}`,
     rootDir: import.meta.dirname,
     roots: ["<rootDir>/native"],
+    testPathIgnorePatterns: platform === "ios" ? ["\\.android\\.test\\.tsx$"] : [],
     setupFiles: [
       "react-native-gesture-handler/jestSetup.js",
       "<rootDir>/native/support/hermes-globals.ts",
