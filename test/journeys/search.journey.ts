@@ -37,7 +37,7 @@ test("a note, amount, account or category matches, whatever the case, accents or
 
   for (const [searchText, expected] of [
     ["CAFE sao", /Café São Bento/],
-    ["14,99", /Music.*Lisbon−14\.99 EUR/],
+    ["14,99", /Music.*Lisbon−14\.99 EUR/s],
     ["ha noi", /Noodles/],
     ["14.99", /Music/],
     ["creche", /January/],

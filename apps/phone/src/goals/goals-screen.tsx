@@ -1,15 +1,13 @@
 import { useAccountList } from "@homesum/api-client/accounts.ts";
 import { useGoalList } from "@homesum/api-client/goals.ts";
-import { ActionButton } from "@homesum/components/controls/action-button.tsx";
 import { BlankState } from "@homesum/components/feedback/blank-state.tsx";
 import { useFigureText } from "@homesum/components/figures/figure-text.ts";
 import { Column, Row } from "@homesum/components/layout/flow.tsx";
+import { ListHeading } from "@homesum/components/layout/list-heading.tsx";
 import { Screen } from "@homesum/components/layout/screen.tsx";
-import { Section } from "@homesum/components/layout/section.tsx";
 import { Tile } from "@homesum/components/layout/tile.tsx";
 import { Caption, Words } from "@homesum/components/text/words.tsx";
 import type { Goal } from "@homesum/domain/goals/schemas.ts";
-import { PlusIcon } from "phosphor-react-native/src/icons/Plus";
 import { TargetIcon } from "phosphor-react-native/src/icons/Target";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -35,20 +33,7 @@ function GoalList({ goals }: { goals: Goal[] }): ReactNode {
   const addGoal = useAddGoal();
   return (
     <>
-      <Column style={{ marginVertical: -12 }}>
-        <Section
-          title={t("title")}
-          aside={
-            <ActionButton
-              compact
-              look="link"
-              icon={PlusIcon}
-              label={t("add")}
-              onPress={() => addGoal()}
-            />
-          }
-        />
-      </Column>
+      <ListHeading title={t("title")} addLabel={t("add")} onAdd={addGoal} />
       {goals.map((goal) => (
         <GoalCard key={goal.id} goal={goal} heading={<GoalHeading goal={goal} />} />
       ))}
