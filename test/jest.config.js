@@ -1,12 +1,6 @@
 // Equals the time zone that expo-localization's mock reports.
 process.env.TZ = "America/New_York";
 
-// The build settings that the production entry point reads.
-process.env.EXPO_PUBLIC_API_URL = "https://api.homesum.test";
-process.env.EXPO_PUBLIC_APPLE_SIGN_IN = "true";
-process.env.EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID = "web-client";
-process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID = "ios-client";
-
 /** Prefixes of the packages that are published as ES modules, Flow or TypeScript. */
 const TRANSFORMED_PACKAGES = [
   "@expo",
@@ -30,6 +24,7 @@ export default {
     testPathIgnorePatterns: platform === "ios" ? ["\\.android\\.test\\.tsx$"] : [],
     setupFiles: [
       "react-native-gesture-handler/jestSetup.js",
+      "<rootDir>/native/support/build-settings.ts",
       "<rootDir>/native/support/hermes-globals.ts",
       "<rootDir>/native/support/library-mocks.tsx",
     ],
