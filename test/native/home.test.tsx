@@ -102,6 +102,13 @@ describe("Home", () => {
     await setConnected(true);
     expect(getTotal()).toHaveTextContent("95.00 EUR");
   });
+
+  test("connecting after an offline launch loads the total", async () => {
+    await setConnected(false);
+    await renderApp({ user });
+    await setConnected(true);
+    expect(getTotal()).toHaveTextContent("92.00 EUR");
+  });
 });
 
 describe("Account Editor", () => {

@@ -31,7 +31,7 @@ export function pullToRefresh() {
 }
 
 export function getSlider(name) {
-  return screen.getByRole(/slider|adjustable/, { name });
+  return screen.getByRole("adjustable", { name });
 }
 
 export function performAccessibilityAction(element, actionName) {

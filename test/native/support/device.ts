@@ -2,7 +2,7 @@ import { EventEmitter } from "node:events";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { onlineManager } from "@tanstack/react-query";
 import { AxiosError } from "axios";
-import { addNetworkStateListener } from "expo-network";
+import { addNetworkStateListener, getNetworkStateAsync } from "expo-network";
 import * as SecureStore from "expo-secure-store";
 import { AppState, DeviceEventEmitter } from "react-native";
 import { runAndFlush } from "./flush.ts";
@@ -28,6 +28,7 @@ export async function resetDevice() {
   SecureStore.deleteItemAsync.mockImplementation(async (key) => keychainItems.delete(key));
   AppState.addEventListener.mockImplementation(addSystemListener);
   addNetworkStateListener.mockImplementation((listener) => addSystemListener("network", listener));
+  getNetworkStateAsync.mockResolvedValue(networkState);
 }
 
 export function setAppState(state) {

@@ -32,7 +32,10 @@ jest.mock("expo-crypto", () => {
   };
 });
 
-jest.mock("expo-network", () => ({ addNetworkStateListener: jest.fn() }));
+jest.mock("expo-network", () => ({
+  addNetworkStateListener: jest.fn(),
+  getNetworkStateAsync: jest.fn(),
+}));
 
 jest.mock("expo-secure-store", () => ({
   ...jest.requireActual("expo-secure-store"),

@@ -1,22 +1,26 @@
 import { focusManager, onlineManager } from "@tanstack/react-query";
-import { addNetworkStateListener } from "expo-network";
+import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from "expo-network";
 import { useEffect, useSyncExternalStore } from "react";
 import { AppState } from "react-native";
 
-/** Has what is on screen read again when the app returns to the front, or the network does. */
+/** Refetches active queries when the app returns to the foreground or the network reconnects. */
 export function useRefetchOnReturn(): void {
   useEffect(() => {
-    const front = AppState.addEventListener("change", (state) =>
+    const appStateSubscription = AppState.addEventListener("change", (state) =>
       focusManager.setFocused(state === "active"),
     );
-    const network = addNetworkStateListener(({ isConnected }) =>
-      onlineManager.setOnline(isConnected ?? true),
-    );
+    const networkSubscription = addNetworkStateListener(updateOnlineStatus);
+    // onlineManager starts as online, so after an offline launch it would miss the reconnect.
+    void getNetworkStateAsync().then(updateOnlineStatus);
     return () => {
-      front.remove();
-      network.remove();
+      appStateSubscription.remove();
+      networkSubscription.remove();
     };
   }, []);
+}
+
+function updateOnlineStatus({ isConnected = true }: NetworkState): void {
+  onlineManager.setOnline(isConnected);
 }
 
 export function useIsOnline(): boolean {

@@ -1,7 +1,7 @@
 import { type ReactNode, useLayoutEffect, useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
-import { steppable } from "../controls/steppable.ts";
+import { createAdjustableProps } from "../controls/adjustable-props.ts";
 import type { LineChartData } from "./line-chart-data.ts";
 import { LineCursor } from "./line-cursor.tsx";
 import { useLineDescriptions } from "./line-descriptions.ts";
@@ -38,10 +38,10 @@ export function LineScrubber({ data, layout, onScrub }: LineScrubberProps): Reac
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View
-        {...steppable({
+        {...createAdjustableProps({
           label: summary,
-          now: currentIndex,
-          most: lastIndex,
+          value: currentIndex,
+          maxValue: lastIndex,
           onStep: (stepCount) => setSelectedIndex(clamp(currentIndex + stepCount, 0, lastIndex)),
         })}
         aria-valuetext={describePoint(currentIndex)}

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 import { DonutChart } from "react-native-chart-kit/v2";
-import { steppable } from "../controls/steppable.ts";
+import { createAdjustableProps } from "../controls/adjustable-props.ts";
 import { Words } from "../text/words.tsx";
 import { useColors } from "../theme/colors.ts";
 import { useChartTheme } from "./chart-theme.ts";
@@ -31,10 +31,10 @@ export function PieChart({ summary, slices }: PieChartProps): ReactNode {
   const selectedSlice = slices[selectedIndex];
   return (
     <View
-      {...steppable({
+      {...createAdjustableProps({
         label: summary,
-        now: selectedIndex,
-        most: lastIndex,
+        value: selectedIndex,
+        maxValue: lastIndex,
         onStep: (stepCount) => setRequestedIndex(selectedIndex + stepCount),
       })}
       aria-valuetext={selectedSlice?.description}

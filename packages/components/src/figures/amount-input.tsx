@@ -47,10 +47,7 @@ export function AmountInput({ currency, hero, onChange, ...field }: AmountInputP
     ...(isMasked && { value: "", placeholder: HIDDEN_FIGURE }),
     ...(echo && field.value === typedText && { hint: echo }),
     ...(foreignCode && {
-      error: t("foreignAmount", "This is in {{foreignCode}}. Enter it in {{currency}}.", {
-        foreignCode,
-        currency,
-      }),
+      error: t("foreignAmount", { foreignCode, currency }),
     }),
     onChange: changeText,
     onFocus: () => setHasBeenFocused(true),

@@ -2,7 +2,7 @@ import { LinearGradient } from "expo-linear-gradient";
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
-import { steppable } from "../controls/steppable.ts";
+import { createAdjustableProps } from "../controls/adjustable-props.ts";
 import { Caption } from "../text/words.tsx";
 import { TOUCH_TARGET } from "../theme/metrics.ts";
 
@@ -36,10 +36,10 @@ export function ColorSlider({
         gesture={Gesture.Pan().minDistance(0).runOnJS(true).onBegin(follow).onUpdate(follow)}
       >
         <View
-          {...steppable({
+          {...createAdjustableProps({
             label,
-            now: value,
-            most,
+            value,
+            maxValue: most,
             onStep: (steps) => set(value + (steps * most) / STEPS),
           })}
           onLayout={({ nativeEvent }) => setTravel(nativeEvent.layout.width - THUMB)}

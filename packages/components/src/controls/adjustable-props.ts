@@ -12,27 +12,38 @@ const KEY_STEPS: Record<string, number> = {
   End: Number.POSITIVE_INFINITY,
 };
 
-type Steppable = { label: string; now: number; most: number; onStep: (steps: number) => void };
+type AdjustableOptions = {
+  label: string;
+  value: number;
+  maxValue: number;
+  onStep: (stepCount: number) => void;
+};
 
-/** Props that let screen readers and keyboards move something that a finger drags. */
-export function steppable({ label, now, most, onStep }: Steppable): ViewProps {
-  const inBrowser: object = {
+/** View props that make a draggable control call `onStep` from a screen reader or a keyboard. */
+export function createAdjustableProps({
+  label,
+  value,
+  maxValue,
+  onStep,
+}: AdjustableOptions): ViewProps {
+  const keyboardProps: object = {
     onKeyDown(event: KeyboardEvent): void {
-      const steps = KEY_STEPS[event.key];
-      if (!steps) return;
+      const stepCount = KEY_STEPS[event.key];
+      if (!stepCount) return;
       event.preventDefault();
-      onStep(steps);
+      onStep(stepCount);
     },
   };
   return {
-    ...inBrowser,
+    ...keyboardProps,
     accessible: true,
-    role: "slider",
+    // React Native does not map role="slider" to the iOS adjustable trait.
+    accessibilityRole: "adjustable",
     tabIndex: 0,
     "aria-label": label,
     "aria-valuemin": 0,
-    "aria-valuemax": most,
-    "aria-valuenow": now,
+    "aria-valuemax": maxValue,
+    "aria-valuenow": value,
     accessibilityActions: [{ name: "increment" }, { name: "decrement" }],
     onAccessibilityAction: ({ nativeEvent }) =>
       onStep(nativeEvent.actionName === "increment" ? 1 : -1),
