@@ -6,6 +6,8 @@ import { LRUCache } from "lru-cache";
 export type RateCache = {
   /** By currency code. */
   histories: LRUCache<string, RateHistory & { revision: number }>;
+  /** History reads in flight, which concurrent requests share. */
+  pendingReads: Map<string, Promise<RateHistory>>;
   /** By the sum of all revisions, the requested date and the user's day. */
   listings: LRUCache<string, LatestRates>;
 };
@@ -19,6 +21,7 @@ export function newRateCache(): RateCache {
       maxSize: MAX_HISTORY_RATE_COUNT,
       sizeCalculation: ({ dated, hourly }) => 1 + dated.length + hourly.length,
     }),
+    pendingReads: new Map(),
     listings: new LRUCache({
       maxSize: MAX_LISTED_RATE_COUNT,
       sizeCalculation: ({ items }) => 1 + items.length,

@@ -1,7 +1,6 @@
-import { onlyRow, type Queryable } from "@homesum/database/connection.ts";
+import type { Queryable } from "@homesum/database/connection.ts";
 import { definePreparedQuery } from "@homesum/database/prepared-query.ts";
 import { hourlyRates, rateRevisions, rates } from "@homesum/database/tables/rates.ts";
-import { earlierOf, type PlainDate } from "@homesum/domain/dates/plain-date.ts";
 import { midnightInZone } from "@homesum/domain/dates/zones.ts";
 import {
   openRateBook,
@@ -9,8 +8,8 @@ import {
   type RateHistory,
   type UserDay,
 } from "@homesum/domain/rates/rate-book.ts";
-import { type LatestRates, RATE_BASE } from "@homesum/domain/rates/schemas.ts";
-import { and, type Column, desc, eq, lt, lte, type SQL, sql, sum } from "drizzle-orm";
+import { type Column, eq, is, type SQL, sql } from "drizzle-orm";
+import { PgTransaction } from "drizzle-orm/pg-core";
 import type { Scope } from "../../scope.ts";
 
 const selectRevisions = definePreparedQuery("rate_revisions", (db) =>
@@ -22,83 +21,38 @@ const selectRevisions = definePreparedQuery("rate_revisions", (db) =>
 
 /** The rates of the given currencies and of the primary, on any of the user's days. */
 export async function loadRateBook(scope: Scope, codes: Iterable<string>): Promise<RateBook> {
-  const { db, rateCache, primary } = scope;
+  const { db, primary } = scope;
   const revisions = await selectRevisions(db, { codes: [...new Set([primary, ...codes])] });
 
   const histories = new Map<string, RateHistory>();
-  for (const { code, revision } of revisions) {
-    let history = rateCache.histories.get(code);
-    if (history?.revision !== revision) {
-      history = { ...(await readHistory(db, code)), revision };
-      rateCache.histories.set(code, history);
-    }
-    histories.set(code, history);
-  }
+  await Promise.all(
+    revisions.map(async ({ code, revision }) => {
+      histories.set(code, await getHistory(scope, code, revision));
+    }),
+  );
   return openRateBook(histories, userDayOf(scope));
 }
 
-/** Revisions only increase, so their sum changes whenever any rate does. */
-const selectRevisionSum = definePreparedQuery("rate_revision_sum", (db) =>
-  db.select({ revisionSum: sum(rateRevisions.revision) }).from(rateRevisions),
-);
+async function getHistory(
+  { db, rateCache }: Scope,
+  code: string,
+  revision: number,
+): Promise<RateHistory> {
+  const { histories, pendingReads } = rateCache;
+  const cached = histories.get(code);
+  if (cached?.revision === revision) return cached;
 
-/** Every currency's rate on one day. */
-export async function listRates(scope: Scope, on: PlainDate = scope.today): Promise<LatestRates> {
-  const { db, rateCache } = scope;
-  const day = userDayOf(scope);
-  const { revisionSum } = onlyRow(await selectRevisionSum(db, {}));
-  const key = [revisionSum, on, day.today, day.midnight.getTime()].join();
-  const listing = rateCache.listings.get(key) ?? (await readListing(db, day, on));
-  rateCache.listings.set(key, listing);
-  return listing;
+  // Transactions never await a read on the pool, which could be waiting for their connections.
+  const key = [code, revision, is(db, PgTransaction)].join();
+  const read =
+    pendingReads.get(key) ?? readHistory(db, code).finally(() => pendingReads.delete(key));
+  pendingReads.set(key, read);
+  const history = { ...(await read), revision };
+  histories.set(code, history);
+  return history;
 }
 
-/** Reads only the rows that the rate book could choose. */
-async function readListing(db: Queryable, day: UserDay, on: PlainDate): Promise<LatestRates> {
-  const { today } = day;
-  const dated = db
-    .select(snapshotColumns(rates))
-    .from(rates)
-    .where(and(eq(rates.code, rateRevisions.code), lte(rates.date, earlierOf(on, today))))
-    .orderBy(desc(rates.date))
-    .limit(2)
-    .as("rate");
-  const hourly = db
-    .select(snapshotColumns(hourlyRates))
-    .from(hourlyRates)
-    .where(
-      and(
-        eq(hourlyRates.code, rateRevisions.code),
-        on < today ? lt(hourlyRates.fetchedAt, day.midnight) : undefined,
-      ),
-    )
-    .orderBy(desc(hourlyRates.fetchedAt))
-    .limit(1)
-    .as("rate");
-
-  const histories = new Map<string, RateHistory>();
-  for (const [kind, source] of [
-    ["dated", dated],
-    ["hourly", hourly],
-  ] as const) {
-    const rows = await db
-      .select()
-      .from(rateRevisions)
-      .crossJoinLateral(source)
-      .orderBy(source.date);
-    for (const { rate } of rows) {
-      const history = histories.get(rate.code) ?? { dated: [], hourly: [] };
-      histories.set(rate.code, { ...history, [kind]: [...history[kind], rate] });
-    }
-  }
-  const inForce = openRateBook(histories, day)(on);
-  return {
-    base: RATE_BASE,
-    items: [...histories.keys()].sort().flatMap((code) => inForce(code) ?? []),
-  };
-}
-
-function userDayOf({ today, profile }: Scope): UserDay {
+export function userDayOf({ today, profile }: Scope): UserDay {
   return { today, midnight: midnightInZone(today, profile.timeZone) };
 }
 
@@ -117,7 +71,7 @@ async function readHistory(db: Queryable, code: string): Promise<RateHistory> {
   };
 }
 
-function snapshotColumns(table: typeof rates | typeof hourlyRates) {
+export function snapshotColumns(table: typeof rates | typeof hourlyRates) {
   const { code, rate, date, source } = table;
   const isoText = (column: Column): SQL<string> =>
     sql`to_char(${column}, 'YYYY-MM-DD"T"HH24:MI:SS"Z"')`;
