@@ -29,7 +29,7 @@ test("an alert from the daily job shows a toast that opens Planning", async ({ p
   server.runtime.pushSender = {
     send: (_token, alert) => deliverAlert(phone, alert),
   };
-  server.setNow("2027-02-06T00:01:00Z");
+  server.setNow("2027-02-06T09:00:00Z");
   await dailyJob.run(server.runtime, {}, {});
   await expect(phone.text("A scheduled payment is due tomorrow.")).toBeVisible();
   await phone.tap("Open Planning");

@@ -5,6 +5,7 @@ import { beforeEach, expect, test, vi } from "vitest";
 import { dailyJob } from "../catch-up/daily-job.ts";
 
 const TOMORROW = "2027-01-08";
+const TOMORROW_NOON = `${TOMORROW}T12:00Z`;
 const send = vi.fn();
 const server = serverForFile({ services: { pushSender: { send } } });
 let user;
@@ -51,9 +52,26 @@ test("a day is announced once, and a day without charges not at all", async () =
   await user.patch("/profile", { timeZone: "Europe/Berlin" });
   await user.post("/push-token", { token: "phone" });
   expect(await tokensAlertedAt(NOON)).toEqual([]);
-  expect(await tokensAlertedAt(TOMORROW)).toEqual(["phone"]);
+  expect(await tokensAlertedAt(TOMORROW_NOON)).toEqual(["phone"]);
   await user.delete(`/accounts/${account.id}`);
-  expect(await tokensAlertedAt("2027-01-09")).toEqual([]);
+  expect(await tokensAlertedAt("2027-01-09T12:00Z")).toEqual([]);
+});
+
+test.each([
+  ["Pacific/Pago_Pago", "2027-01-08T00:00-11:00", "2027-01-08T09:00-11:00"],
+  ["Pacific/Kiritimati", "2027-01-09T00:00+14:00", "2027-01-09T09:00+14:00"],
+  ["America/Los_Angeles", "2027-03-14T00:00-08:00", "2027-03-14T09:00-07:00"],
+  ["Europe/Lisbon", "2027-10-31T00:00+01:00", "2027-10-31T09:00+00:00"],
+])("in %s the run at %s defers the alert until %s", async (timeZone, midnight, morning) => {
+  await user.patch("/profile", { timeZone });
+  expect(await tokensAlertedAt(midnight)).toEqual([]);
+  expect(await tokensAlertedAt(Date.parse(morning) - 1)).toEqual([]);
+  expect(await tokensAlertedAt(morning)).toEqual(["phone"]);
+});
+
+test("a deferred alert does not defer posting", async () => {
+  await tokensAlertedAt(`${TOMORROW}T00:00Z`);
+  expect(await postedDates(user)).toEqual([TODAY, TOMORROW]);
 });
 
 test.each([
@@ -73,7 +91,7 @@ test("a new token replaces the old, and one that the service has dropped is forg
   await user.post("/push-token", { token: "renewed" });
   send.mockResolvedValue("unregistered");
   expect(await tokensAlertedAt(NOON)).toEqual(["renewed"]);
-  expect(await tokensAlertedAt(TOMORROW)).toEqual([]);
+  expect(await tokensAlertedAt(TOMORROW_NOON)).toEqual([]);
 });
 
 test("a failed alert undoes no posting, and is tried again for that device alone", async () => {

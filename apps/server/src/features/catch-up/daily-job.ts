@@ -1,4 +1,5 @@
 import { profiles } from "@homesum/database/tables/profiles.ts";
+import { getAlertTime } from "@homesum/domain/alerts/alert-time.ts";
 import { shiftDays } from "@homesum/domain/dates/plain-date.ts";
 import { midnightInZone } from "@homesum/domain/dates/zones.ts";
 import { and, eq, lte } from "drizzle-orm";
@@ -22,7 +23,7 @@ export const dailyJob: Job = {
     // Queued first, so that idle workers on every server join in.
     if (batch.length === BATCH_SIZE) await addJob(dailyJob.name, {});
     for (const { id } of batch) {
-      await startDay(runtime, id, retryAt).catch((err: Error) => {
+      await processUser(runtime, id, retryAt).catch((err: Error) => {
         runtime.log.error({ err, userId: id }, "daily catch-up failed");
       });
     }
@@ -51,20 +52,27 @@ function claimBatch({ db, clock }: Runtime, retryAt: Date): Promise<{ id: string
     .returning({ id: profiles.id });
 }
 
-async function startDay(runtime: Runtime, userId: string, retryAt: Date): Promise<void> {
+async function processUser(runtime: Runtime, userId: string, retryAt: Date): Promise<void> {
   const { db, pushSender } = runtime;
   const { scope, more } = await writeAs(runtime, userId, async (scope) => ({
     scope,
     ...(await catchUp(scope)),
   }));
   if (more) return;
-  // After the commit: a push service that is slow or down must not lock the user or undo a posting.
-  if (pushSender) await announceCharges({ ...scope, db }, pushSender);
 
-  // A change of time zone has taken the claim back, and its midnight is another.
+  const { timeZone } = scope.profile;
+  let nextRunAt = midnightInZone(shiftDays(scope.today, 1), timeZone);
+  if (pushSender) {
+    const alertAt = getAlertTime(scope.now, timeZone);
+    // Sent after the commit, so that a slow or failing `pushSender` holds no lock and undoes no posting.
+    if (scope.now >= alertAt) await announceCharges({ ...scope, db }, pushSender);
+    else nextRunAt = alertAt;
+  }
+
+  // A time zone change resets `dailyJobAt`, and that value must not be overwritten.
   const isStillClaimed = eq(profiles.dailyJobAt, retryAt);
   await db
     .update(profiles)
-    .set({ dailyJobAt: midnightInZone(shiftDays(scope.today, 1), scope.profile.timeZone) })
+    .set({ dailyJobAt: nextRunAt })
     .where(and(eq(profiles.id, userId), isStillClaimed));
 }
