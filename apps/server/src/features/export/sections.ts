@@ -11,6 +11,7 @@ import { suggestions } from "@homesum/database/tables/suggestions.ts";
 import { transactions } from "@homesum/database/tables/transactions.ts";
 import { usageStats } from "@homesum/database/tables/usage-stats.ts";
 import type { Scope } from "../../scope.ts";
+import { nestTemplate } from "../schedules/rows.ts";
 import { type FieldOf, type OwnedTable, readPages } from "./pages.ts";
 
 type Section = { table: OwnedTable; read: (scope: Scope) => AsyncIterable<object[]> };
@@ -46,10 +47,4 @@ function section<Table extends OwnedTable>(
       for await (const page of readPages(scope, table, order)) yield page.map(present);
     },
   };
-}
-
-function nestTemplate(row: typeof schedules.$inferSelect): object {
-  const { userId, id, frequency, startDate, nextDate, status, isSubscription, ...rest } = row;
-  const { lastPosted, skippedThrough, ...template } = rest;
-  return { userId, id, template, frequency, startDate, nextDate, status, isSubscription };
 }

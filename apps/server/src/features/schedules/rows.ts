@@ -7,16 +7,28 @@ import type { Scope } from "../../scope.ts";
 import { loadRateBook } from "../rates/stored-rates.ts";
 import { loadEntryContext } from "../transactions/entry-context.ts";
 
-function nestedColumns() {
-  const { id, userId, status, isSubscription, ...rest } = getTableColumns(schedules);
-  const { frequency, startDate, nextDate, lastPosted, skippedThrough, ...template } = rest;
+type OuterField = Exclude<keyof StoredSchedule, "template">;
+
+/** Groups the entry fields of a flat schedule row, or of the table's columns, under `template`. */
+export function nestTemplate<Row extends Record<OuterField, unknown>>({
+  id,
+  userId,
+  frequency,
+  startDate,
+  nextDate,
+  lastPosted,
+  skippedThrough,
+  status,
+  isSubscription,
+  ...template
+}: Row): Pick<Row, OuterField> & { template: Omit<Row, OuterField> } {
   const timing = { frequency, startDate, nextDate, lastPosted, skippedThrough };
   return { id, userId, template, ...timing, status, isSubscription };
 }
 
 const selectSchedules = definePreparedQuery("schedules", (db) =>
   db
-    .select(nestedColumns())
+    .select(nestTemplate(getTableColumns(schedules)))
     .from(schedules)
     .where(eq(schedules.userId, sql.placeholder("userId"))),
 );
