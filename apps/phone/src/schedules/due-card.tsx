@@ -4,6 +4,7 @@ import { showToast } from "@homesum/components/feedback/toast.tsx";
 import { ContentCard } from "@homesum/components/layout/cards.tsx";
 import { Row } from "@homesum/components/layout/flow.tsx";
 import { Words } from "@homesum/components/text/words.tsx";
+import { countPostable } from "@homesum/domain/schedules/presentation.ts";
 import type { Schedule } from "@homesum/domain/schedules/schemas.ts";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -14,9 +15,7 @@ import { toastFailure } from "../shell/failure-words.ts";
 export function DueCard({ schedules }: { schedules: readonly Schedule[] }): ReactNode {
   const { t } = useTranslation("schedules");
   const catchUpMutation = useCatchUp();
-  const dueCount = schedules
-    .filter(({ waiting }) => !waiting)
-    .reduce((sum, { due }) => sum + due, 0);
+  const dueCount = countPostable(schedules);
 
   function postDuePayments(): void {
     catchUpMutation

@@ -24,6 +24,14 @@ test("saving a schedule posts nothing, and shows it as due", async () => {
   expect(await postedDates(user)).toEqual([]);
 });
 
+test("a paused schedule is listed by its next occurrence after today", async () => {
+  await create({ startDate: "2026-03-15", status: "paused" });
+  await create({ startDate: "2027-01-20" });
+  await create({ startDate: "2027-01-10" });
+  const startDates = (await user.get("/schedules")).items.map(({ startDate }) => startDate);
+  expect(startDates).toEqual(["2027-01-10", "2026-03-15", "2027-01-20"]);
+});
+
 test("a repeated create writes nothing, also after it has posted", async () => {
   const savings = await user.addAccount("USD");
   const draft = { id: randomUUID(), template: { type: "transfer", toAccountId: savings.id } };
