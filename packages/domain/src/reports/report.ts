@@ -21,17 +21,18 @@ export function buildReport(
   const { book, primary } = context;
   const tally = tallySeries(series, selection.grouping, book, primary);
 
-  function round(kind: CategoryKind) {
+  function roundSums(kind: CategoryKind) {
     const { byPeriod, byCategory } = tally[kind];
     const total = roundIn(sumOf(byPeriod.values()), primary);
     const lines = breakDown(kind, byCategory, total, context);
-    // A fixed order settles who takes a tied cent.
-    const oldestFirst = new Map([...byPeriod].sort(([a], [b]) => (a < b ? -1 : 1)));
-    return { total, lines, inPeriod: shareIn(oldestFirst, total, primary) };
+    return { total, lines, inPeriod: shareIn(byPeriod, total, primary) };
   }
-  const income = round("income");
-  const expense = round("expense");
-  const figures = (earned: Exact, spent: Exact): Pick<Report, "income" | "expense" | "net"> => ({
+  const income = roundSums("income");
+  const expense = roundSums("expense");
+  const formatTotals = (
+    earned: Exact,
+    spent: Exact,
+  ): Pick<Report, "income" | "expense" | "net"> => ({
     income: figureIn(earned, primary),
     expense: figureIn(spent, primary),
     net: figureIn(earned.minus(spent), primary),
@@ -39,13 +40,13 @@ export function buildReport(
 
   const periods = shownPeriods(selection, tally.dates).map((range) => {
     const period = periodOf(range.from, selection.grouping);
-    return { period, ...range, ...figures(income.inPeriod(period), expense.inPeriod(period)) };
+    return { period, ...range, ...formatTotals(income.inPeriod(period), expense.inPeriod(period)) };
   });
   const [first, last] = [periods[0], periods.at(-1)];
   return {
     currency: primary,
     range: first && last ? { from: first.from, to: last.to } : null,
-    ...figures(income.total, expense.total),
+    ...formatTotals(income.total, expense.total),
     periods,
     categories: [...income.lines, ...expense.lines],
     unpriced: [...tally.unpriced].sort(),
