@@ -1,6 +1,6 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
-import { dropGuardDigits, Exact, roundTo, toText } from "./decimal.ts";
+import { Exact, toText } from "./decimal.ts";
 
 test("toText rounds and pads to the given decimals as decimal.js does", () => {
   const values = fc
@@ -15,13 +15,4 @@ test("toText rounds and pads to the given decimals as decimal.js does", () => {
 
 test("toText omits the sign of a negative value that rounds to zero", () => {
   expect(toText(new Exact("-0.004"), 2)).toBe("0.00");
-});
-
-test("roundTo ignores the same guard digits as dropGuardDigits", () => {
-  fc.assert(
-    fc.property(fc.integer(), fc.integer({ min: -9, max: 9 }), (cents, noise) => {
-      const nearHalf = new Exact(cents).plus("0.5").div(100).plus(`${noise}e-31`);
-      expect(roundTo(nearHalf, 2).eq(dropGuardDigits(nearHalf).toDecimalPlaces(2))).toBe(true);
-    }),
-  );
 });

@@ -18,12 +18,9 @@ export function dropGuardDigits(value: Exact): Exact {
   return value.toDecimalPlaces(TRUSTED_DECIMALS);
 }
 
-const HALF_GUARD_UNIT = new Exact(`0.5e-${TRUSTED_DECIMALS}`);
-
-/** Rounds half away from zero. The offset has the effect of `dropGuardDigits`, and costs less. */
+/** Rounds half away from zero. */
 export function roundTo(value: Exact, decimals: number): Exact {
-  const offset = value.isNegative() ? HALF_GUARD_UNIT.negated() : HALF_GUARD_UNIT;
-  return value.plus(offset).toDecimalPlaces(decimals);
+  return dropGuardDigits(value).toDecimalPlaces(decimals);
 }
 
 /** Without `decimals`, writes every digit and no trailing zero. Never writes a negative zero. */
