@@ -2,7 +2,7 @@ import { writeDate } from "@homesum/domain/dates/plain-date.ts";
 
 export function locateChart(phone) {
   return {
-    date: phone.testId("chart-date"),
+    date: phone.testId("range-header-label"),
     total: phone.testId("chart-total"),
     change: phone.testId("change-line"),
     plot: phone.role("slider"),

@@ -1,5 +1,5 @@
 import { useChartData } from "@homesum/api-client/custom-charts.ts";
-import { LINE_CHART_HEIGHT } from "@homesum/components/charts/line-chart.tsx";
+import { CHART_HEIGHT } from "@homesum/components/charts/chart-frame.tsx";
 import { ActionButton } from "@homesum/components/controls/action-button.tsx";
 import { IconAction } from "@homesum/components/controls/icon-action.tsx";
 import { Bone } from "@homesum/components/feedback/skeleton.tsx";
@@ -30,7 +30,7 @@ export function ChartCard({ chart }: { chart: CustomChart }): ReactNode {
   const plottedChart = dataQuery.data?.chart ?? chart;
   const { accounts, categories } = useFilterLabels(plottedChart);
   return (
-    <ContentCard role="group" aria-label={chart.name} style={{ gap: 16, marginBottom: 12 }}>
+    <ContentCard role="group" aria-label={chart.name} style={{ gap: 16, marginTop: 12 }}>
       <Row style={{ alignItems: "flex-start" }}>
         <Column gap={2} style={{ flex: 1 }}>
           <Words role="heading" variant="heading">
@@ -47,7 +47,7 @@ export function ChartCard({ chart }: { chart: CustomChart }): ReactNode {
         />
       </Row>
       {dataQuery.data && <UnpricedNotice report={dataQuery.data} />}
-      <Loaded reading={dataQuery} skeleton={<Bone height={LINE_CHART_HEIGHT} />}>
+      <Loaded reading={dataQuery} skeleton={<Bone height={CHART_HEIGHT} />}>
         {/* The key resets the page and the selection when the chart is edited or recycled. */}
         {(data) => <ChartPlot key={JSON.stringify(data.chart)} data={data} />}
       </Loaded>

@@ -1,5 +1,5 @@
 import type { Reading } from "@homesum/api-client/reading.ts";
-import { LINE_CHART_HEIGHT } from "@homesum/components/charts/line-chart.tsx";
+import { CHART_HEIGHT } from "@homesum/components/charts/chart-frame.tsx";
 import { SeriesSwatch } from "@homesum/components/charts/series-swatch.tsx";
 import { ToggleSwitch } from "@homesum/components/controls/toggle-switch.tsx";
 import { Notice } from "@homesum/components/feedback/notice.tsx";
@@ -11,10 +11,10 @@ import type { NetWorthSeries } from "@homesum/domain/net-worth/chart-series.ts";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { GroupingSelector } from "../date-ranges/grouping-selector.tsx";
+import { PlaceholderDimmer } from "../date-ranges/placeholder-dimmer.tsx";
 import { usePreferences } from "../preferences/preferences.ts";
 import { Loaded } from "../shell/loaded.tsx";
 import { NetWorthLines, WITHOUT_FX_STROKE } from "./net-worth-lines.tsx";
-import { PlaceholderDimmer } from "./placeholder-dimmer.tsx";
 
 type ChartCardProps = { seriesQuery: Reading<NetWorthSeries>; grouping: Grouping };
 
@@ -27,7 +27,7 @@ export function ChartCard({ seriesQuery, grouping }: ChartCardProps): ReactNode 
   return (
     <ContentCard style={{ paddingBottom: 4 }}>
       <PlaceholderDimmer isActive={seriesQuery.isPlaceholderData}>
-        <Loaded reading={seriesQuery} skeleton={<Bone height={LINE_CHART_HEIGHT} />}>
+        <Loaded reading={seriesQuery} skeleton={<Bone height={CHART_HEIGHT} />}>
           {(series) => (
             <NetWorthLines series={series} isLineWithoutFxVisible={isLineWithoutFxVisible} />
           )}

@@ -9,6 +9,7 @@ import { ChartLineUpIcon } from "phosphor-react-native/src/icons/ChartLineUp";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useAddAccount } from "../accounts/add-account.tsx";
+import { PlaceholderDimmer } from "../date-ranges/placeholder-dimmer.tsx";
 import { RangeSelector } from "../date-ranges/range-selector.tsx";
 import { useToday } from "../platform/today.ts";
 import { usePreferences } from "../preferences/preferences.ts";
@@ -18,7 +19,6 @@ import { ChartCard } from "./chart-card.tsx";
 import { ChartHeader } from "./chart-header.tsx";
 import { HistoryStartNote } from "./history-start-note.tsx";
 import { MovementBreakdown } from "./movement-breakdown.tsx";
-import { PlaceholderDimmer } from "./placeholder-dimmer.tsx";
 import { usePresetPrefetch } from "./use-preset-prefetch.ts";
 
 const SECTION_TABS = <SectionTabs tab="charts" current="netWorth" />;

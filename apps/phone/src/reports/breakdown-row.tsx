@@ -1,4 +1,5 @@
 import type { QueriedReport } from "@homesum/api-client/reports.ts";
+import { Figure } from "@homesum/components/figures/figure.tsx";
 import { CardSlice } from "@homesum/components/layout/cards.tsx";
 import { Section } from "@homesum/components/layout/section.tsx";
 import { CATEGORY_KINDS } from "@homesum/domain/categories/schemas.ts";
@@ -34,7 +35,10 @@ export function BreakdownRow({ line, isFirst, isLast, report }: BreakdownRowProp
     <>
       {isFirst && (
         <View style={{ paddingTop: 16, paddingBottom: 8 }}>
-          <Section title={t(`breakdown.${line.kind}`)} />
+          <Section
+            title={t(`breakdown.${line.kind}`)}
+            aside={<Figure amount={report[line.kind]} currency={report.currency} />}
+          />
         </View>
       )}
       <CardSlice first={isFirst} last={isLast}>

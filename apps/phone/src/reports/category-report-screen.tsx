@@ -13,6 +13,7 @@ import { useLocalSearchParams } from "expo-router";
 import { CalendarBlankIcon } from "phosphor-react-native/src/icons/CalendarBlank";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { useToday } from "../platform/today.ts";
 import { MissingScreen } from "../shell/dead-ends.tsx";
 import { goBack } from "../shell/go-back.ts";
 import { Pending } from "../shell/loaded.tsx";
@@ -23,7 +24,7 @@ import {
   categoryReportParamsSchema,
   openCategoryReport,
 } from "./category-report-route.ts";
-import { formatPeriodSpan } from "./format-period-span.ts";
+import { formatPeriodSpan } from "./format-periods.ts";
 import { ShareRow } from "./share-row.tsx";
 import { UnpricedNotice } from "./unpriced-notice.tsx";
 
@@ -35,7 +36,7 @@ export function CategoryReportScreen(): ReactNode {
 
 function CategoryReport({ kind, categoryId, ...query }: CategoryReportParams): ReactNode {
   const { t } = useTranslation("reports");
-  const reportQuery = useIncomeExpenseReport(query);
+  const reportQuery = useIncomeExpenseReport(query, useToday());
   const report = reportQuery.data;
   const line = report && findCategoryLine(report.categories, kind, categoryId ?? null);
   const emptyState = (
@@ -68,7 +69,6 @@ function CategoryReport({ kind, categoryId, ...query }: CategoryReportParams): R
           </Caption>
         </>
       }
-      // `report.range` ends today at the latest, whereas `query.to` may be in the future.
       filter={{ ...report.range, type: kind, categoryId: categoryId ?? "none" }}
       emptyState={emptyState}
     >

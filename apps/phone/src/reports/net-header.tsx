@@ -1,25 +1,20 @@
-import { Bone } from "@homesum/components/feedback/skeleton.tsx";
+import type { Reading } from "@homesum/api-client/reading.ts";
 import { Figure } from "@homesum/components/figures/figure.tsx";
-import { Row } from "@homesum/components/layout/flow.tsx";
-import { Caption, Words } from "@homesum/components/text/words.tsx";
+import { Caption } from "@homesum/components/text/words.tsx";
 import type { Report } from "@homesum/domain/reports/schemas.ts";
 import type { ReactNode } from "react";
-import { formatPeriodSpan } from "./format-period-span.ts";
+import { EmptyRangeHeader, RangeHeader } from "../date-ranges/range-header.tsx";
+import { formatPeriodSpan } from "./format-periods.ts";
 import { useNetLabel } from "./net-label.ts";
 
-export function NetHeader({ report }: { report: Report | undefined }): ReactNode {
+export function NetHeader({ reportQuery }: { reportQuery: Reading<Report> }): ReactNode {
+  const report = reportQuery.data;
   const netLabel = useNetLabel(report?.net);
+  if (!report) return <EmptyRangeHeader isLoading={reportQuery.isPending} />;
   return (
-    <>
-      {report ? (
-        <Figure size="hero" signed amount={report.net} currency={report.currency} />
-      ) : (
-        <Bone width="65%" height={56} />
-      )}
-      <Row wrap style={{ rowGap: 0, minHeight: 24 }}>
-        <Words variant="strong">{netLabel}</Words>
-        <Caption>{formatPeriodSpan(report?.periods ?? [])}</Caption>
-      </Row>
-    </>
+    <RangeHeader query={reportQuery} label={netLabel}>
+      <Figure size="hero" signed amount={report.net} currency={report.currency} />
+      <Caption style={{ paddingVertical: 4 }}>{formatPeriodSpan(report.periods)}</Caption>
+    </RangeHeader>
   );
 }

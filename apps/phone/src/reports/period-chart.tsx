@@ -4,7 +4,7 @@ import { Column } from "@homesum/components/layout/flow.tsx";
 import { MAX_BAR_PERIOD_COUNT, paginatePeriods } from "@homesum/domain/reports/presentation.ts";
 import type { Report } from "@homesum/domain/reports/schemas.ts";
 import { type ReactNode, useMemo, useState } from "react";
-import { formatPeriodSpan } from "./format-period-span.ts";
+import { formatPeriodSpan } from "./format-periods.ts";
 import { PeriodPager } from "./period-pager.tsx";
 import { buildPeriodSeries, type PeriodChartOptions } from "./period-series.ts";
 import { PeriodTotals } from "./period-totals.tsx";

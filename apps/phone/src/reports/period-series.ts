@@ -4,6 +4,7 @@ import type { Grouping } from "@homesum/domain/dates/periods.ts";
 import { getPeriodStart } from "@homesum/domain/reports/presentation.ts";
 import type { Report } from "@homesum/domain/reports/schemas.ts";
 import { t } from "i18next";
+import { formatPeriod } from "./format-periods.ts";
 
 export type PeriodChartOptions = {
   type: "line" | "bar";
@@ -12,12 +13,6 @@ export type PeriodChartOptions = {
 };
 
 export type KindSeries = LineSeries & { kind: CategoryKind };
-
-const DATE_PATTERNS: Record<Grouping, string> = {
-  day: "d MMM yyyy",
-  month: "MMMM yyyy",
-  year: "yyyy",
-};
 
 /** Builds one series for each of `kinds`, with one value for each of `periods`. */
 export function buildPeriodSeries(
@@ -34,7 +29,10 @@ export function buildPeriodSeries(
     currency,
     grouping,
     dates: periods.map(({ period }) => getPeriodStart(period)),
-    datePattern: DATE_PATTERNS[grouping],
+    formatPointLabel(index) {
+      const period = periods[index];
+      return period ? formatPeriod(period, grouping) : "";
+    },
     series: kinds.map((kind) => ({
       kind,
       label: t(`reports:kinds.${kind}`),

@@ -43,7 +43,7 @@ export function ShareRow({ title, line, currency, onPress }: ShareRowProps): Rea
       }
       onPress={onPress}
     >
-      <Figure amount={line.amount} currency={currency} align="right" />
+      <Figure amount={line.amount} currency={currency} align="right" bare />
     </ListRow>
   );
 }

@@ -31,6 +31,7 @@ export function computeBarLayout(
       ...series,
       points: series.points.slice(0, -1).map(({ y }, index) => ({ x: getCenterX(index), y })),
     })),
+    hasCursorMarkers: false,
     dateTicks: computeDateTicks(dates, grouping, plotWidth - bandWidth)
       .filter(({ date }) => dates.includes(date))
       .map((tick) => {

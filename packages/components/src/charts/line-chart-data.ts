@@ -1,5 +1,5 @@
 import type { Grouping } from "@homesum/domain/dates/periods.ts";
-import type { PlainDate } from "@homesum/domain/dates/plain-date.ts";
+import { type PlainDate, writeDate } from "@homesum/domain/dates/plain-date.ts";
 import type { DecimalText } from "@homesum/domain/money/decimal.ts";
 import type { Tone } from "../theme/colors.ts";
 
@@ -20,11 +20,17 @@ export type LineChartData = {
   grouping: Grouping;
   /** Ascending and non-empty. */
   dates: readonly PlainDate[];
-  /** The date-fns pattern for dates in the tooltip and spoken labels. Defaults to the full date. */
-  datePattern?: string;
+  /** Names a point in the tooltip and for screen readers. Defaults to the point's date. */
+  formatPointLabel?: (index: number) => string;
   series: readonly LineSeries[];
   cautionSpans?: readonly CautionSpan[];
 };
+
+export function getPointLabel(data: LineChartData, index: number): string {
+  if (data.formatPointLabel) return data.formatPointLabel(index);
+  const date = data.dates[index];
+  return date ? writeDate(date) : "";
+}
 
 export function findCautionNote(data: LineChartData, index: number): string | undefined {
   return data.cautionSpans?.find((span) => span.firstIndex <= index && index <= span.lastIndex)

@@ -1,4 +1,3 @@
-import { writeDate } from "@homesum/domain/dates/plain-date.ts";
 import { ZERO } from "@homesum/domain/money/decimal.ts";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
@@ -8,7 +7,7 @@ import { Caption } from "../text/words.tsx";
 import { useColors } from "../theme/colors.ts";
 import { ChartTooltip } from "./chart-tooltip.tsx";
 import { MAX_LABEL_SCALE } from "./label-metrics.ts";
-import { findCautionNote, type LineChartData } from "./line-chart-data.ts";
+import { findCautionNote, getPointLabel, type LineChartData } from "./line-chart-data.ts";
 import { type LineLayout, PLOT_HEIGHT } from "./line-layout.ts";
 import { SeriesSwatch } from "./series-swatch.tsx";
 
@@ -19,10 +18,10 @@ type LineCursorProps = { data: LineChartData; layout: LineLayout; index: number 
 /** The crosshair, markers and tooltip for the point at `index`. */
 export function LineCursor({ data, layout, index }: LineCursorProps): ReactNode {
   const colors = useColors();
-  const date = data.dates[index];
   const x = layout.xPositions[index];
-  if (date === undefined || x === undefined) return null;
-  const seriesBackToFront = [...layout.series].reverse();
+  if (x === undefined) return null;
+  const markedSeries = layout.hasCursorMarkers ? layout.series : [];
+  const seriesBackToFront = [...markedSeries].reverse();
   const note = findCautionNote(data, index);
   return (
     <View aria-hidden style={styles.cursor}>
@@ -40,10 +39,10 @@ export function LineCursor({ data, layout, index }: LineCursorProps): ReactNode 
       ))}
       <ChartTooltip
         anchorX={x}
-        anchorY={layout.series[0]?.points[index]?.y}
+        anchorY={markedSeries[0]?.points[index]?.y}
         chartWidth={layout.chartWidth}
       >
-        <Caption mostGrowth={MAX_LABEL_SCALE}>{writeDate(date, data.datePattern)}</Caption>
+        <Caption mostGrowth={MAX_LABEL_SCALE}>{getPointLabel(data, index)}</Caption>
         {data.series.map(({ label, tone, variant, values }) => (
           <Row key={label} gap={6}>
             {data.series.length > 1 && <SeriesSwatch tone={tone} variant={variant} />}

@@ -1,10 +1,14 @@
-import { writeDate } from "@homesum/domain/dates/plain-date.ts";
 import type { DecimalText } from "@homesum/domain/money/decimal.ts";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { useFigureText } from "../figures/figure-text.ts";
 import { findExtremes } from "./extremes.ts";
-import { findCautionNote, type LineChartData, type LineSeries } from "./line-chart-data.ts";
+import {
+  findCautionNote,
+  getPointLabel,
+  type LineChartData,
+  type LineSeries,
+} from "./line-chart-data.ts";
 
 type LineDescriptions = { summary: string; describePoint: (index: number) => string };
 
@@ -14,11 +18,6 @@ export function useLineDescriptions(data: LineChartData): LineDescriptions {
   const figureText = useFigureText();
 
   return useMemo(() => {
-    function formatDate(index: number): string {
-      const date = data.dates[index];
-      return date ? writeDate(date, data.datePattern) : "";
-    }
-
     function formatAmount(value: DecimalText | undefined): string {
       return value ? figureText.amount(value, data.currency) : "";
     }
@@ -26,7 +25,7 @@ export function useLineDescriptions(data: LineChartData): LineDescriptions {
     function summarizeSeries({ label, values }: LineSeries): string {
       const { min, max } = findExtremes(values);
       const formatPoint = (index: number): string =>
-        t("point", { amount: formatAmount(values[index]), date: formatDate(index) });
+        t("point", { amount: formatAmount(values[index]), date: getPointLabel(data, index) });
       return t("summary", {
         label,
         first: formatPoint(0),
@@ -40,7 +39,7 @@ export function useLineDescriptions(data: LineChartData): LineDescriptions {
       const amounts = data.series.map(
         ({ label, values }) => `${label} ${formatAmount(values[index])}`,
       );
-      return [formatDate(index), ...amounts, findCautionNote(data, index)]
+      return [getPointLabel(data, index), ...amounts, findCautionNote(data, index)]
         .filter(Boolean)
         .join(", ");
     }

@@ -20,6 +20,8 @@ export type LineLayout = {
   plotWidth: number;
   xPositions: number[];
   series: PlottedSeries[];
+  /** Whether the cursor draws a marker on the selected point of each series. */
+  hasCursorMarkers: boolean;
   valueTicks: { y: number; label: string | undefined; isZero: boolean }[];
   dateTicks: DateTick[];
   cautionBands: { left: number; width: number }[];
@@ -57,6 +59,7 @@ export function computeLineLayout(
       ...series,
       points: series.values.map((value, index) => ({ x: xPositions[index] ?? 0, y: getY(value) })),
     })),
+    hasCursorMarkers: true,
     valueTicks: ticks.map((tick, index) => ({
       y: getY(tick),
       label: labels[index],
