@@ -25,15 +25,27 @@ async function onServer(work: (sql: Sql) => Promise<unknown>): Promise<void> {
   await work(sql).finally(() => sql.end());
 }
 
-/** Does nothing if the database is there. */
+async function hasDatabase(sql: Sql, name: string): Promise<boolean> {
+  const rows = await sql`select 1 from pg_database where datname = ${name}`;
+  return rows.length > 0;
+}
+
+/** Does nothing if the database `name` exists. */
 export function createDatabase(name: string, template = "template0"): Promise<void> {
   return onServer(async (sql) => {
-    const [existing] = await sql`select 1 from pg_database where datname = ${name}`;
-    if (!existing)
-      await sql`create database ${sql(name)} template ${sql(template)} encoding 'UTF8'`;
+    if (await hasDatabase(sql, name)) return;
+    await sql`create database ${sql(name)} template ${sql(template)} encoding 'UTF8'`;
   });
 }
 
+/** Avoids `with (force)`, which fails for a non-superuser while autovacuum is connected. */
 export function dropDatabase(name: string): Promise<void> {
-  return onServer((sql) => sql`drop database if exists ${sql(name)} with (force)`);
+  return onServer(async (sql) => {
+    if (!(await hasDatabase(sql, name))) return;
+    await sql`alter database ${sql(name)} allow_connections false`;
+    await sql`
+      select pg_terminate_backend(pid) from pg_stat_activity
+      where datname = ${name} and usename = current_user`;
+    await sql`drop database ${sql(name)}`;
+  });
 }
