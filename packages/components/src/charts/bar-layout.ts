@@ -32,7 +32,7 @@ export function computeBarLayout(
       points: series.points.slice(0, -1).map(({ y }, index) => ({ x: getCenterX(index), y })),
     })),
     hasCursorMarkers: false,
-    dateTicks: computeDateTicks(dates, grouping, plotWidth - bandWidth)
+    dateTicks: computeDateTicks(dates, grouping, plotWidth - bandWidth, chartWidth - bandWidth / 2)
       .filter(({ date }) => dates.includes(date))
       .map((tick) => {
         const left = getCenterX(dates.indexOf(tick.date)) - tick.width / 2;

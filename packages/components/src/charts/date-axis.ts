@@ -22,6 +22,8 @@ const TICK_INTERVALS: TickInterval[] = [
   ...[1, 2, 5, 10, 20, 50].map((step) => ({ unit: "year" as const, step })),
 ];
 const MAX_INTERVAL_COUNT = 7;
+/** Below the ratio of February to an average month. */
+const MIN_FULL_INTERVAL_RATIO = 0.9;
 const LABEL_PADDING = 4;
 /** How far a label's box may extend past the chart, into the padding of its card. */
 const MAX_OVERHANG = 10;
@@ -50,13 +52,14 @@ export function computeDateTicks(
   for (const interval of TICK_INTERVALS) {
     const unitDays = AVERAGE_DAYS_PER_PERIOD[interval.unit];
     if (unitDays < AVERAGE_DAYS_PER_PERIOD[grouping]) continue;
-    if (daysBetween(from, to) / (unitDays * interval.step) > MAX_INTERVAL_COUNT) continue;
+    const intervalDays = unitDays * interval.step;
+    if (daysBetween(from, to) / intervalDays > MAX_INTERVAL_COUNT) continue;
     const tickDates = alignToPoints(listTickDates({ from, to }, interval), dates, grouping);
     const ticks = tickDates
       .filter((date) => date >= from)
       .map((date) => createTick(date, interval.unit));
     // The last period can be only days long, which puts its point next to the previous one.
-    if (grouping !== "day" && hasOverlap(ticks.slice(-2))) ticks.pop();
+    if (isLastIntervalPartial(tickDates, intervalDays) && hasOverlap(ticks.slice(-2))) ticks.pop();
     if (ticks.length > 0 && !hasOverlap(ticks)) return ticks;
   }
   return [createTick(to, grouping)];
@@ -92,6 +95,12 @@ function formatTickDate(date: PlainDate, unit: Grouping): string {
   if (unit === "year") return writeDate(date, "yyyy");
   const isJanuary = periodOf(date, "month").endsWith("-01");
   return writeDate(date, isJanuary ? "MMM ’yy" : "MMM");
+}
+
+function isLastIntervalPartial(tickDates: readonly PlainDate[], intervalDays: number): boolean {
+  const [previousDate, lastDate] = tickDates.slice(-2);
+  if (!previousDate || !lastDate) return false;
+  return daysBetween(previousDate, lastDate) < intervalDays * MIN_FULL_INTERVAL_RATIO;
 }
 
 function hasOverlap(ticks: readonly DateTick[]): boolean {
