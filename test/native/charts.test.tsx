@@ -100,7 +100,9 @@ describe("Custom Charts", () => {
     await pressButton("Done");
     await pressButton("Save chart");
     await emitLayoutEvents();
-    expect(getSlider()).toHaveAccessibilityValue({ text: /^Jan\w* 2027, Expense 180\.00 EUR$/ });
+    expect(getSlider()).toHaveAccessibilityValue({
+      text: "1 Jan 2027 – 7 Jan 2027, Expense 180.00 EUR",
+    });
   });
 
   test("a screen reader's increment action selects the next pie slice", async () => {
