@@ -82,6 +82,16 @@ test("a preset range moves with today", async ({ phone }) => {
   await expect(phone.testId("period-totals")).toHaveText("2 Jan 2027 – 8 Jan 2027Expense5.00 EUR");
 });
 
+test("a chart of only unpriced transactions does not claim that nothing matches", async ({
+  phone,
+}) => {
+  await user.add("expense", await user.addAccount("TON"), "5", TODAY);
+  await addChart();
+  await phone.open(user, CHARTS_PATH);
+  await expect(phone.text("Left out: transactions in TON")).toBeVisible();
+  await expect(phone.text("No income or expense matches")).toBeHidden();
+});
+
 test("a deleted chart leaves the list", async ({ phone }) => {
   await addChart({ name: "Trips" });
   await phone.open(user, CHARTS_PATH);

@@ -57,8 +57,10 @@ export function ChartCard({ chart }: { chart: CustomChart }): ReactNode {
 
 function ChartPlot({ data }: { data: ChartData }): ReactNode {
   const { t } = useTranslation("customCharts", { keyPrefix: "noMatch" });
-  const { chart, kinds, pies, currency } = data;
+  const { chart, kinds, pies, currency, unpriced } = data;
   if (kinds.length === 0) {
+    // Transactions match, but none has a rate. `UnpricedNotice` explains that.
+    if (unpriced.length > 0) return null;
     return (
       <Column gap={8}>
         <Words tone="secondary">{t("message")}</Words>
