@@ -63,3 +63,9 @@ test("a pasted amount in another currency is refused with the cause", async ({ p
   await expect(field).toBeFocused();
   await expect(phone.role("alert")).toHaveText("This is in USD. Enter it in VND.");
 });
+
+test("an ambiguous decimal mark is echoed", async ({ phone }) => {
+  const field = await openAmountField(phone, "VND");
+  await field.pressSequentially("25.000");
+  await expect(phone.text("Read as 25 VND")).toBeVisible();
+});

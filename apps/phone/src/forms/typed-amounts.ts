@@ -7,7 +7,7 @@ export type TypedAmounts = {
   read: (text: string, currency?: string) => DecimalText | null;
   /** Like `read`, but also returns null for zero and negative amounts. */
   readPositive: (text: string, currency: string) => DecimalText | null;
-  write: (amount: Exact | DecimalText) => string;
+  write: (amount: Exact | DecimalText, currency?: string) => string;
 };
 
 /** Parses and formats the text of amount fields with the device's number marks. */
@@ -19,6 +19,6 @@ export function useTypedAmounts(): TypedAmounts {
       const amount = readTypedAmount(text, marks, currency);
       return amount && signOf(amount) > 0 ? amount : null;
     },
-    write: (amount) => writeForEditing(amount, marks),
+    write: (amount, currency) => writeForEditing(amount, marks, currency),
   };
 }

@@ -13,7 +13,7 @@ import {
   percentChange,
   signOf,
 } from "@homesum/domain/money/decimal.ts";
-import { writePercent, writeRate } from "@homesum/domain/money/format.ts";
+import { formatRateChange, writePercent } from "@homesum/domain/money/format.ts";
 import { storyOf } from "@homesum/domain/net-worth/story.ts";
 import { readablePair } from "@homesum/domain/rates/conversion.ts";
 import type { ReactNode } from "react";
@@ -79,8 +79,8 @@ function RateMove({ code, primary, fx, rate, previousRate }: RateMoveProps): Rea
   const { t } = useTranslation("home");
   const { marks } = useFigureText();
   const { base, quote } = readablePair({ base: code, quote: primary, rate: new Exact(rate) });
-  const written = (value: DecimalText): string =>
-    writeRate(base === code ? value : ONE.div(value), marks);
+  const toPairRate = (value: DecimalText): Exact =>
+    base === code ? new Exact(value) : ONE.div(value);
   const percent = percentChange(previousRate, new Exact(rate).minus(previousRate));
   return (
     <ListRow
@@ -88,8 +88,7 @@ function RateMove({ code, primary, fx, rate, previousRate }: RateMoveProps): Rea
       subtitle={t("delta.rateMove", {
         base,
         quote,
-        from: written(previousRate),
-        to: written(rate),
+        ...formatRateChange(toPairRate(previousRate), toPairRate(rate), marks),
       })}
     >
       <Figure amount={fx} currency={primary} signed bare />

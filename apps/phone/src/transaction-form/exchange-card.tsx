@@ -25,9 +25,6 @@ import type { EntryForm } from "./entry-form.ts";
 
 const NO_RATES = dayRatesOf([]);
 
-/** The longest received amount that fits a 320-point screen in the large font. */
-const MAX_LARGE_TEXT_LENGTH = 14;
-
 type ExchangeCardProps = { form: EntryForm; receivedCurrency: string };
 
 /** The received amount of a cross-currency transfer, compared with the market rate. */
@@ -40,7 +37,6 @@ export function ExchangeCard({ form, receivedCurrency }: ExchangeCardProps): Rea
   const { currency } = accountOf(values.accountId, context);
 
   const receivedText = getReceivedText(values, context);
-  const isLarge = !context.pricedLater && receivedText.length <= MAX_LARGE_TEXT_LENGTH;
   const sentAmount = readPositive(values.amount, currency);
   const receivedAmount = readPositive(receivedText, receivedCurrency);
   const marketRate = getMarketRate(currency, receivedCurrency, rates);
@@ -66,7 +62,7 @@ export function ExchangeCard({ form, receivedCurrency }: ExchangeCardProps): Rea
         label={t("received")}
         currency={receivedCurrency}
         value={receivedText}
-        variant={isLarge ? "largeFigure" : "figure"}
+        variant={context.pricedLater ? "figure" : "largeFigure"}
         selectTextOnFocus={isPrefilled}
         onChange={onChange}
         error={error}

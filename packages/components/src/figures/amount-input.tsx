@@ -1,6 +1,10 @@
 import { Exact } from "@homesum/domain/money/decimal.ts";
 import { writeAmount, writeForEditing } from "@homesum/domain/money/format.ts";
-import { findForeignCode, readTypedAmount } from "@homesum/domain/money/typed-amount.ts";
+import {
+  findForeignCurrency,
+  isPlainNumber,
+  readTypedAmount,
+} from "@homesum/domain/money/typed-amount.ts";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { formatWithMask } from "react-native-mask-input";
@@ -9,6 +13,9 @@ import { HIDDEN_FIGURE, useFigureText } from "./figure-text.ts";
 import { HeroInput } from "./hero-input.tsx";
 
 const MAX_LENGTH = 64;
+
+/** A longer value gets a smaller font, so that 18 decimals fit a 320-point screen. */
+const MAX_FULL_SIZE_LENGTH = 14;
 
 /** From here on the grouped form has two group marks, so it cannot be misread as a decimal. */
 const MIN_GROUPED_ECHO = 1_000_000;
@@ -24,13 +31,19 @@ type AmountInputProps = Omit<TextBoxProps, "onFocus"> & {
 };
 
 /** The field for every typed amount. `value` is never reformatted, so the caret keeps its position. */
-export function AmountInput({ currency, hero, onChange, ...field }: AmountInputProps): ReactNode {
+export function AmountInput({
+  currency,
+  hero,
+  variant = "mediumFigure",
+  onChange,
+  ...field
+}: AmountInputProps): ReactNode {
   const { t } = useTranslation("components");
   const [hasBeenFocused, setHasBeenFocused] = useState(false);
   const [typedText, setTypedText] = useState<string>();
   const isMasked = useFigureText().hidden && !hasBeenFocused && field.value !== "";
   const echo = useParsedEcho(field.value, currency);
-  const foreignCode = findForeignCode(field.value, currency);
+  const foreignCurrency = findForeignCurrency(field.value, currency);
 
   function changeText(text: string): void {
     const { masked } = formatWithMask({ text, mask: createMask });
@@ -46,8 +59,8 @@ export function AmountInput({ currency, hero, onChange, ...field }: AmountInputP
     ...field,
     ...(isMasked && { value: "", placeholder: HIDDEN_FIGURE }),
     ...(echo && field.value === typedText && { hint: echo }),
-    ...(foreignCode && {
-      error: t("foreignAmount", { foreignCode, currency }),
+    ...(foreignCurrency && {
+      error: t("foreignAmount", { foreignCurrency, currency }),
     }),
     onChange: changeText,
     onFocus: () => setHasBeenFocused(true),
@@ -55,7 +68,11 @@ export function AmountInput({ currency, hero, onChange, ...field }: AmountInputP
   return hero ? (
     <HeroInput {...inputProps} currency={currency} />
   ) : (
-    <TextBox variant="mediumFigure" {...inputProps} suffix={currency} />
+    <TextBox
+      {...inputProps}
+      variant={inputProps.value.length > MAX_FULL_SIZE_LENGTH ? "smallFigure" : variant}
+      suffix={currency}
+    />
   );
 }
 
@@ -64,9 +81,12 @@ function useParsedEcho(text: string, currency: string): string | undefined {
   const { t } = useTranslation("components");
   const { marks } = useFigureText();
   const amount = readTypedAmount(text, marks, currency);
-  const isPlain = /^-?\d*\.?\d*$/.test(text.replace(marks.group, " ").replace(marks.decimal, "."));
+  const isPlain = isPlainNumber(text, marks);
   if (!amount) return isPlain ? undefined : t("unreadable");
-  if (isPlain && new Exact(amount).abs().lt(MIN_GROUPED_ECHO)) return undefined;
-  const digits = isPlain ? writeAmount(amount, currency, marks) : writeForEditing(amount, marks);
+  const isLarge = new Exact(amount).abs().gte(MIN_GROUPED_ECHO);
+  if (isPlain && !isLarge) return undefined;
+  const digits = isLarge
+    ? writeAmount(amount, currency, marks)
+    : writeForEditing(amount, marks, currency);
   return t("readAs", { amount: `${digits} ${currency}` });
 }

@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
-import { percentChange } from "./decimal.ts";
-import { writeAmount, writePercent, writeRate } from "./format.ts";
+import { Exact, percentChange } from "./decimal.ts";
+import { formatRateChange, writeAmount, writePercent, writeRate } from "./format.ts";
 
 const US = { decimal: ".", group: "," };
 
@@ -27,6 +27,13 @@ test.each([
   ["3171.74", "3,171.7"],
   ["160", "160"],
 ])("the rate %s shows as %s", (rate, shown) => expect(writeRate(rate, US)).toBe(shown));
+
+test("an old and a new rate have the same number of decimals", () => {
+  expect(formatRateChange(new Exact("3510.94"), new Exact("3467.01"), US)).toEqual({
+    from: "3,510.9",
+    to: "3,467.0",
+  });
+});
 
 test("a shrinking debt is a gain, and from zero there is no percentage", () => {
   expect(writePercent(percentChange("-400", "100"), US)).toBe("+25.00%");

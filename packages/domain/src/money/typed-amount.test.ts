@@ -3,7 +3,12 @@ import { describe, expect, test } from "vitest";
 import { CATALOGUE, describeCurrency } from "../currencies/catalogue.ts";
 import { Exact } from "./decimal.ts";
 import { writeAmount, writeForEditing } from "./format.ts";
-import { findForeignCode, readTypedAmount } from "./typed-amount.ts";
+import {
+  findForeignCurrency,
+  isPlainNumber,
+  readTypedAmount,
+  toggleMinusSign,
+} from "./typed-amount.ts";
 
 const US = { decimal: ".", group: "," };
 const GERMANY = { decimal: ",", group: "." };
@@ -93,16 +98,73 @@ test("a lone mark that could be grouping goes by the region", () => {
   ]);
 });
 
-test("a currency's own symbol may stand beside its amount", () => {
-  expect(readTypedAmount("12,50 zł", GERMANY, "PLN")).toBe("12.5");
+test.each([
+  ["12,50 zł", "PLN", "12.5"],
+  ["US$14", "USD", "14"],
+  ["$.50", "USD", "0.5"],
+  ["A$14", "AUD", "14"],
+  ["$14 CAD", "CAD", "14"],
+  ["R$ 14", "BRL", "14"],
+  ["￥1400", "JPY", "1400"],
+  ["1400円", "JPY", "1400"],
+  ["1.250.000đ", "VND", "1250000"],
+  ["₿0.5", "BTC", "0.5"],
+])("%j in a %s field is %s", (text, currency, expected) => {
+  expect(readTypedAmount(text, US, currency)).toBe(expected);
 });
 
-test.each(["50 USD", "usd 50", "50USD"])("%j is rejected in a VND field", (text) => {
-  expect(readTypedAmount(text, US, "VND")).toBeNull();
-  expect(findForeignCode(text, "VND")).toBe("USD");
+test.each([
+  ["Rs.500", "PKR"],
+  ["Rs. 500", "INR"],
+  ["Rp.500", "IDR"],
+  ["S/.500", "PEN"],
+  ["500 kr.", "DKK"],
+])("the dot in %j is not a decimal mark", (text, currency) => {
+  expect(readTypedAmount(text, US, currency)).toBe("500");
+});
+
+test.each([
+  ["INR.500", "INR"],
+  ["5k", "MMK"],
+])("%j is rejected as ambiguous in a %s field", (text, currency) => {
+  expect(readTypedAmount(text, US, currency)).toBeNull();
+});
+
+test.each([
+  ["50 USD", "VND", "USD"],
+  ["usd 50", "VND", "USD"],
+  ["50USD", "VND", "USD"],
+  ["$50", "VND", "$"],
+  ["€14", "USD", "€"],
+  ["-14,99 €", "USD", "€"],
+  ["R$ 14", "USD", "R$"],
+  ["US$14", "CAD", "US$"],
+  ["￥1400", "EUR", "¥"],
+])("%j is rejected in a %s field because of %s", (text, currency, expected) => {
+  expect(readTypedAmount(text, US, currency)).toBeNull();
+  expect(findForeignCurrency(text, currency)).toBe(expected);
 });
 
 test("every catalogued currency accepts its own code after the amount", () => {
   const rejected = CATALOGUE.filter(({ code }) => readTypedAmount(`5 ${code}`, US, code) !== "5");
   expect(rejected).toEqual([]);
+});
+
+test.each([
+  ["", true],
+  ["-14.99", true],
+  ["0.125", true],
+  ["25.000", false],
+  ["14,99", false],
+])("isPlainNumber(%j) is %s in the US", (text, expected) => {
+  expect(isPlainNumber(text, US)).toBe(expected);
+});
+
+test.each([
+  ["", "-"],
+  ["20", "-20"],
+  ["+20", "-20"],
+  [" −20", "20"],
+])("toggleMinusSign(%j) is %j", (text, expected) => {
+  expect(toggleMinusSign(text)).toBe(expected);
 });

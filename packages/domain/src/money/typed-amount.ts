@@ -1,4 +1,4 @@
-import { isCatalogued, symbolsOf } from "../currencies/catalogue.ts";
+import { findForeignMarker, stripMarkers } from "./currency-markers.ts";
 import { type DecimalText, Exact, toText } from "./decimal.ts";
 import type { NumberMarks } from "./format.ts";
 
@@ -7,21 +7,23 @@ const DIGIT_ZEROS = [0x660, 0x6f0, 0x966, 0x9e6, 0xe50];
 const ARABIC_DECIMAL = "\u066b";
 const ONLY_GROUPING = /[\s'’\u066c]/g;
 const DIRECTION_MARKS = /[\u061c\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
-const CURRENCY_SIGN = /[A-Z]{0,2}[$£¥฿\u20a0-\u20c0]/;
+/** A single mark that could be a decimal mark or a group mark, as in `25.000`. */
+const AMBIGUOUS_NUMBER = /^[1-9]\d{0,2}[.,]\d{3}$/;
+const LEADING_MINUS = /^\s*[-−–]/;
 /** Thousands, or India's lakhs and crores, with a space for each group mark. */
 const WHOLE_PART = /^(\d*|[1-9]\d{0,2}( \d{3})+|[1-9]\d?( \d{2})+ \d{3})$/;
 
 /**
  * Parses typed or pasted `text`, or returns null. `region` decides only a lone mark that could be
- * grouping (`25.000`). With `currency`, its symbols are accepted and other currency codes are not.
+ * grouping (`25.000`). With `currency`, its own code and symbols are accepted and no others.
  */
 export function readTypedAmount(
   text: string,
   region: NumberMarks,
   currency?: string,
 ): DecimalText | null {
-  if (currency && findForeignCode(text, currency)) return null;
-  const bare = withoutCurrency(withLatinDigits(text), currency).replace(/^\((.*)\)$/, "-$1");
+  if (currency && findForeignCurrency(text, currency)) return null;
+  const bare = stripMarkers(withLatinDigits(text), currency).replace(/^\((.*)\)$/, "-$1");
   const [, sign, digits] = /^([-−–+]?)\s*(.*)$/.exec(bare) ?? [];
   if (!digits || !/\d/.test(digits)) return null;
 
@@ -37,15 +39,23 @@ export function readTypedAmount(
   return toText(sign && sign !== "+" ? value.neg() : value);
 }
 
-/** Returns the currency code in `text` that is not `currency`: "USD" for "50 USD" in a VND field. */
-export function findForeignCode(text: string, currency: string): string | undefined {
-  const ownNames = listCurrencyNames(currency);
-  const words = text.toUpperCase().match(/[A-Z]{2,12}/g) ?? [];
-  return words.find((word) => isCatalogued(word) && !ownNames.includes(word));
+/** Returns the code or sign in `text` that does not denote `currency`: "€" for "€14" and USD. */
+export function findForeignCurrency(text: string, currency: string): string | undefined {
+  return findForeignMarker(withLatinDigits(text), currency);
 }
 
-function listCurrencyNames(currency: string): string[] {
-  return [currency, ...symbolsOf(currency)].map((name) => name.toUpperCase());
+/** Whether `text` is only digits and `region`'s decimal mark, with a single possible meaning. */
+export function isPlainNumber(text: string, region: NumberMarks): boolean {
+  const digits = text.replace(LEADING_MINUS, "");
+  return /^\d*$/.test(digits.replace(region.decimal, "")) && !AMBIGUOUS_NUMBER.test(digits);
+}
+
+export function hasMinusSign(text: string): boolean {
+  return LEADING_MINUS.test(text);
+}
+
+export function toggleMinusSign(text: string): string {
+  return hasMinusSign(text) ? text.replace(LEADING_MINUS, "") : text.replace(/^\s*\+?/, "-");
 }
 
 function withLatinDigits(text: string): string {
@@ -59,27 +69,10 @@ function withLatinDigits(text: string): string {
     });
 }
 
-/** Other letters stay, so that `1.5k` is refused and not read as 1.5. */
-function withoutCurrency(text: string, currency: string | undefined): string {
-  const ownNames = currency ? listCurrencyNames(currency) : [];
-  const dropIfCurrency = (word: string): string => {
-    const name = word.trim();
-    return /\D/.test(name) && (ownNames.includes(name) || isCatalogued(name)) ? "" : word;
-  };
-  return text
-    .toUpperCase()
-    .trim()
-    .replace(/\s[A-Z0-9]{2,12}$/, dropIfCurrency)
-    .replace(/^[^\d\s.,+(−–-]+|[^\d\s.,)]+$/g, dropIfCurrency)
-    .replace(/^\D+|\D+$/g, (edge) => edge.replace(CURRENCY_SIGN, ""))
-    .trim();
-}
-
 function findDecimalMark(digits: string, region: NumberMarks): number {
   if (digits.includes(ARABIC_DECIMAL)) return digits.indexOf(ARABIC_DECIMAL);
-  const at = Math.max(digits.lastIndexOf("."), digits.lastIndexOf(","));
-  const mark = digits.charAt(at);
-  const repeats = digits.indexOf(mark) !== at;
-  const couldGroup = /^[1-9]\d{0,2}[.,]\d{3}$/.test(digits);
-  return repeats || (couldGroup && mark === region.group) ? -1 : at;
+  const index = Math.max(digits.lastIndexOf("."), digits.lastIndexOf(","));
+  const mark = digits.charAt(index);
+  const isRepeated = digits.indexOf(mark) !== index;
+  return isRepeated || (AMBIGUOUS_NUMBER.test(digits) && mark === region.group) ? -1 : index;
 }

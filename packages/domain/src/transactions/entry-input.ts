@@ -1,5 +1,5 @@
 import { type DecimalText, Exact, signOf } from "../money/decimal.ts";
-import { type NumberMarks, writeAmount, writeForEditing } from "../money/format.ts";
+import { type NumberMarks, writeForEditing } from "../money/format.ts";
 import type { DayRates } from "../rates/conversion.ts";
 import { accountOf, type EntryContext } from "./rules.ts";
 import type { Entry } from "./schemas.ts";
@@ -33,10 +33,9 @@ export function createEntryInput(preset: EntryPreset): EntryInput {
 
 export function formatEntryInput(entry: Entry, context: EntryInputContext): EntryInput {
   const { type, accountId, toAccountId, categoryId, note, customRateBase, customRateQuote } = entry;
-  // Deleting a digit from a grouped number would turn its group mark into a decimal mark.
-  const marks = { ...context.marks, group: "" };
+  const { marks } = context;
   const formatAmount = (amount: DecimalText, id: string): string =>
-    writeAmount(new Exact(amount).abs(), accountOf(id, context).currency, marks);
+    writeForEditing(new Exact(amount).abs(), marks, accountOf(id, context).currency);
   return {
     type,
     accountId,
