@@ -73,6 +73,16 @@ test("the account picker ranks by usage and omits archived accounts", async ({ p
   await expect(phone.role("radio")).toHaveText([/Wallet/, /Hanoi/]);
 });
 
+test("the note field grows to show a long note", async ({ phone }) => {
+  await phone.open(user, "/transactions/new");
+  await phone.fill("Note", "Dinner with the client in Hanoi. ".repeat(8));
+  const overflow = await phone.field("Note").evaluate((input) => ({
+    x: input.scrollWidth - input.clientWidth,
+    y: input.scrollHeight - input.clientHeight,
+  }));
+  expect(overflow).toEqual({ x: 0, y: 0 });
+});
+
 test("a double tap on Save creates one transaction", async ({ phone }) => {
   await phone.open(user, "/transactions/new");
   await phone.fill("You spend", "5");

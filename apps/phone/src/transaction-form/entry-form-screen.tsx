@@ -6,6 +6,7 @@ import { TrashIcon } from "phosphor-react-native/src/icons/Trash";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { SaveButton } from "../forms/save-button.tsx";
+import { useFocusOnError } from "../forms/use-focus-on-error.ts";
 import { goBack } from "../shell/go-back.ts";
 import { AmountHeader } from "./amount-header.tsx";
 import { EntryFields } from "./entry-fields.tsx";
@@ -28,6 +29,8 @@ export function EntryFormScreen({
   children,
 }: EntryFormScreenProps): ReactNode {
   const { t } = useTranslation("transactionForm");
+  const noteField = form.field("note");
+  const noteRef = useFocusOnError(noteField.error, form.submitCount);
   return (
     <Screen
       bar={
@@ -40,7 +43,7 @@ export function EntryFormScreen({
     >
       <EntryFields form={form} />
       {children}
-      <TextBox label={t("note")} enterKeyHint="done" {...form.field("note")} />
+      <TextBox autoGrow ref={noteRef} label={t("note")} enterKeyHint="done" {...noteField} />
     </Screen>
   );
 }

@@ -1,10 +1,14 @@
 import { FieldError } from "@homesum/components/controls/field-frame.tsx";
 import { Touchable } from "@homesum/components/controls/touchable.tsx";
+import { FittedFigureText } from "@homesum/components/figures/fitted-figure-text.tsx";
 import { Glyph } from "@homesum/components/text/glyph.tsx";
 import { Words } from "@homesum/components/text/words.tsx";
 import { CaretDownIcon } from "phosphor-react-native/src/icons/CaretDown";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+
+/** The screen gutters, card padding, prefix, tile and caret around `balanceText`. */
+const BALANCE_INSET = 186;
 
 type SelectorRowProps = {
   /** The short visible label, such as "From". */
@@ -44,9 +48,9 @@ export function SelectorRow({
             {title ?? placeholder}
           </Words>
           {balanceText ? (
-            <Words variant="smallFigure" tone="secondary">
+            <FittedFigureText variant="smallFigure" tone="secondary" inset={BALANCE_INSET}>
               {balanceText}
-            </Words>
+            </FittedFigureText>
           ) : null}
         </View>
         <Glyph icon={CaretDownIcon} size={18} tone="secondary" />

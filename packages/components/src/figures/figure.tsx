@@ -1,8 +1,9 @@
 import type { DecimalText, Exact } from "@homesum/domain/money/decimal.ts";
 import type { ReactNode } from "react";
-import { Words, type WordsProps } from "../text/words.tsx";
+import type { WordsProps } from "../text/words.tsx";
 import type { Tone } from "../theme/colors.ts";
 import { type FigureStyle, useFigureText } from "./figure-text.ts";
+import { FittedFigureText } from "./fitted-figure-text.tsx";
 import { HeroDigits } from "./hero-digits.tsx";
 
 const VARIANTS = {
@@ -45,7 +46,7 @@ export function Figure({
   }
   const text = figureText.amount(amount, currency, style);
   return (
-    <Words
+    <FittedFigureText
       variant={VARIANTS[size]}
       tone={tone ?? TONE_OF_SIGN[text.charAt(0)]}
       align={align}
@@ -53,6 +54,6 @@ export function Figure({
       testID={testID}
     >
       {text}
-    </Words>
+    </FittedFigureText>
   );
 }

@@ -41,6 +41,7 @@ export function HeroInput({
           style={{
             position: "absolute",
             left: widthInEms * fontSize,
+            paddingLeft: 4,
             paddingTop: Math.max(fontSize - HERO_CODE_SIZE, 0) * 0.7,
             pointerEvents: "none",
           }}

@@ -17,7 +17,7 @@ export function emsOfDigits(text: string): number {
 }
 
 function getCharacterWidth(character: string): number {
-  if (/[\s.,'’]/.test(character)) return MARK;
+  if (/[\s.,'’•]/.test(character)) return MARK;
   return /[A-Z]/.test(character) ? CAPITAL : DIGIT;
 }
 
