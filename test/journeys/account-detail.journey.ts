@@ -1,6 +1,7 @@
 import { scheduleDraft } from "../support/schedule-calls.ts";
 import { TODAY, YESTERDAY } from "../support/test-server.ts";
 import { getAccountDetail } from "./pages/account-detail.ts";
+import { findWrappedNumbers } from "./pages/figures.ts";
 import { home } from "./pages/home.ts";
 import { addTransfer } from "./pages/transaction-list.ts";
 import { expect, test } from "./support/fixtures.ts";
@@ -119,6 +120,30 @@ test("editing the name updates the header", async ({ phone }) => {
   await phone.fill("Name", "Invoices");
   await phone.tap("Save account");
   await expect(phone.role("heading", "Invoices")).toBeVisible();
+});
+
+test("a rename keeps an opening balance that another device changed", async ({ phone }) => {
+  await detail.open(user, account);
+  await phone.tap("Edit account");
+  await user.patch(`/accounts/${account.id}`, { openingBalance: "1500" });
+  await phone.fill("Name", "Invoices");
+  await phone.tap("Save account");
+  await expect(detail.balance).toHaveText("1,500.00 USD");
+});
+
+test("offline, a balance in the primary currency is marked as stale", async ({ phone }) => {
+  await detail.open(user, await user.addAccount("EUR", "100"));
+  await phone.testId("opening-balance").waitFor();
+  await phone.setOffline(true);
+  await expect(phone.text("Stale · offline")).toBeVisible();
+});
+
+test("a 26-digit amount stays on one line at 320 px", async ({ phone }) => {
+  const wallet = await user.addAccount("ETH");
+  await user.add("income", wallet, "50000000.123456789012345678", TODAY);
+  await phone.page.setViewportSize({ width: 320, height: 568 });
+  await detail.open(user, wallet);
+  expect(await findWrappedNumbers(detail.rows)).toEqual([]);
 });
 
 test("an account with a transaction refuses a currency change, with the reason", async ({

@@ -29,7 +29,7 @@ test("a card asks what is owed, suggests its emoji, and previews its row", async
   await phone.fill("Name", "Travel card");
   await phone.choose("Card");
   await phone.fill("Amount owed", "684,20");
-  await expect(phone.text("Read as 684.2 EUR")).toBeVisible();
+  await expect(phone.text("Read as 684.20 EUR")).toBeVisible();
   await expect(phone.testId("account-preview")).toHaveText("💳Travel cardCard−684.20 EUR");
   await phone.tap("Held since: today");
   await expect(phone.role("radio", "8 January 2027")).toBeDisabled();
@@ -43,6 +43,29 @@ test("a card asks what is owed, suggests its emoji, and previews its row", async
   });
   await phone.tap("Add account");
   await expect(phone.role("radio", "Teal")).toBeChecked();
+});
+
+test("a card in credit can be entered without a minus key", async ({ phone }) => {
+  await phone.fill("Name", "Travel card");
+  await phone.choose("Card");
+  await phone.fill("Amount owed", "20");
+  await phone.tap("Change sign");
+  expect((await savedAccount(phone)).openingBalance).toBe("20");
+});
+
+test("a failed save scrolls to the first invalid field", async ({ phone }) => {
+  await phone.page.setViewportSize({ width: 320, height: 568 });
+  await phone.fill("Opening balance", "1.5k");
+  await phone.choose("Slate");
+  await phone.tap("Save account");
+  await expect(phone.field("Name")).toBeFocused();
+  await expect(phone.text("Enter a name.")).toBeInViewport();
+});
+
+test("the emoji list mounts only the rows near the viewport", async ({ phone }) => {
+  await phone.tap("Search all emoji");
+  await phone.role("radio", "grinning face").waitFor();
+  expect(await phone.sheet("Emoji").locator("[role=radio]").count()).toBeLessThan(400);
 });
 
 test("the emoji search keeps flags, skin tones and joined emoji whole", async ({ phone }) => {

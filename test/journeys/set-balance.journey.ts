@@ -68,6 +68,15 @@ test("12.345 is refused in EUR and kept in LYD", async ({ phone }) => {
   await expect(detail.balance).toHaveText("12.345 LYD");
 });
 
+test("a spinner shows while the old balance waits for a slow refetch", async ({ phone }) => {
+  await openSetBalance(phone, "100");
+  await phone.fill("New balance", "150");
+  await phone.page.route("**/api/net-worth", () => {});
+  await phone.tap("Save balance");
+  await detail.rows.waitFor();
+  await expect(phone.role("progressbar", "Loading")).toBeVisible();
+});
+
 test("a retry after a dropped response leaves one adjustment", async ({ phone }) => {
   await openSetBalance(phone, "100");
   await saveWithDroppedResponse(phone, "150");

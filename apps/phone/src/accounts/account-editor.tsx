@@ -8,7 +8,6 @@ import { SelectBox } from "@homesum/components/controls/select-box.tsx";
 import { TextBox } from "@homesum/components/controls/text-box.tsx";
 import { DateSheet } from "@homesum/components/dates/date-sheet.tsx";
 import { showToast } from "@homesum/components/feedback/toast.tsx";
-import { AmountInput } from "@homesum/components/figures/amount-input.tsx";
 import { useFigureText } from "@homesum/components/figures/figure-text.ts";
 import { Row } from "@homesum/components/layout/flow.tsx";
 import { LookFields } from "@homesum/components/looks/look-fields.tsx";
@@ -30,12 +29,14 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { CurrencySheet } from "../currencies/currency-sheet.tsx";
 import { SaveButton } from "../forms/save-button.tsx";
+import { useFocusOnError } from "../forms/use-focus-on-error.ts";
 import { useToday } from "../platform/today.ts";
 import { useAccountForm } from "./account-form.ts";
 import { AccountLine } from "./account-line.tsx";
+import { BalanceInput } from "./balance-input.tsx";
 
-/** A longer amount gets a line to itself. */
-const SHORT_AMOUNT = 10;
+/** The longest opening balance that fits beside the currency field. */
+const MAX_INLINE_AMOUNT_LENGTH = 10;
 
 /** Creates an account if `account` is undefined. */
 export function AccountEditor({ account }: { account?: Account }): ReactNode {
@@ -49,6 +50,11 @@ export function AccountEditor({ account }: { account?: Account }): ReactNode {
   const rate = rates && convert(ONE, currency, primary, rates);
   const usage = useAccountUsage(account?.id).data;
   const isLocked = usage && isCurrencyLocked(usage);
+  // The later call takes the focus when both fields are invalid.
+  const balanceRef = useFocusOnError(form.field("openingBalance").error, form.submitCount);
+  const nameRef = useFocusOnError(form.field("name").error, form.submitCount);
+  const isCard = kind === "card";
+  const isBalanceFullWidth = isCard || openingBalance.length > MAX_INLINE_AMOUNT_LENGTH;
 
   function pickCurrency(): void {
     if (isLocked) showToast(t("editor.currencyLocked"));
@@ -97,7 +103,7 @@ export function AccountEditor({ account }: { account?: Account }): ReactNode {
           primary={primary}
         />
       </View>
-      <TextBox label={t("editor.name")} {...form.field("name")} />
+      <TextBox ref={nameRef} label={t("editor.name")} {...form.field("name")} />
       <ChoiceChips
         label={t("editor.kind")}
         options={ACCOUNT_KINDS}
@@ -116,15 +122,13 @@ export function AccountEditor({ account }: { account?: Account }): ReactNode {
               onPress={pickCurrency}
             />
           </View>
-          <View
-            style={{ flexGrow: 9, flexBasis: openingBalance.length > SHORT_AMOUNT ? "100%" : 168 }}
-          >
-            <AmountInput
-              label={t(kind === "card" ? "editor.owed" : "editor.openingBalance")}
+          <View style={{ flexGrow: 9, flexBasis: isBalanceFullWidth ? "100%" : 168 }}>
+            <BalanceInput
+              ref={balanceRef}
+              isCard={isCard}
+              allowsNegative={isCard}
+              label={t("editor.openingBalance")}
               currency={currency}
-              hint={
-                kind === "card" && openingBalance.startsWith("-") ? t("editor.inCredit") : undefined
-              }
               {...form.field("openingBalance")}
             />
           </View>

@@ -1,5 +1,6 @@
-import { useAccountList, useSaveAccount } from "@homesum/api-client/accounts.ts";
+import { useAccountList, useSaveAccount, useUpdateAccount } from "@homesum/api-client/accounts.ts";
 import { usePrimaryCurrency } from "@homesum/api-client/profile.ts";
+import { getAccountChanges } from "@homesum/domain/accounts/changes.ts";
 import { EMOJI_BY_KIND, leastUsedColor } from "@homesum/domain/accounts/looks.ts";
 import { accountProblems, negateIfCard } from "@homesum/domain/accounts/rules.ts";
 import {
@@ -30,7 +31,8 @@ export function useAccountForm(stored: Account | undefined, onSaved: () => void)
   const id = useRowId(stored);
   const today = useToday();
   const amounts = useTypedAmounts();
-  const saveMutation = useSaveAccount();
+  const createMutation = useSaveAccount();
+  const updateMutation = useUpdateAccount();
   const defaults = {
     name: "",
     kind: "bank" as AccountKind,
@@ -40,11 +42,19 @@ export function useAccountForm(stored: Account | undefined, onSaved: () => void)
     color: leastUsedColor(useAccountList().data?.map((account) => account.color) ?? []),
   };
   const { name, kind, currency, openingDate, emoji, color } = stored ?? defaults;
-  const openingBalance = stored ? amounts.write(negateIfCard(kind, stored.openingBalance)) : "";
+  const openingBalance = stored
+    ? amounts.write(negateIfCard(kind, stored.openingBalance), currency)
+    : "";
 
   function parseOpeningBalance(values: AccountValues): DecimalText | null {
     const typed = amounts.read(values.openingBalance.trim() || "0", values.currency);
     return typed && negateIfCard(values.kind, typed);
+  }
+
+  function saveAccount(draft: AccountDraft): Promise<Account> {
+    if (!stored) return createMutation.mutateAsync({ isNew: true, draft: { ...draft, id } });
+    const body = getAccountChanges(stored, draft, updateMutation.variables?.body);
+    return updateMutation.mutateAsync({ id, body });
   }
 
   const editor = useEditor({
@@ -55,9 +65,9 @@ export function useAccountForm(stored: Account | undefined, onSaved: () => void)
         openingBalance: parseOpeningBalance(values) ?? "",
       });
       refuseProblems(accountProblems(draft, laterOf(today, openingDate)));
-      return { ...draft, id };
+      return draft;
     },
-    save: (draft) => saveMutation.mutateAsync({ isNew: !stored, draft }).then(onSaved),
+    save: (draft) => saveAccount(draft).then(onSaved),
   });
   const { values } = editor;
   const opening = parseOpeningBalance(values);
@@ -69,7 +79,8 @@ export function useAccountForm(stored: Account | undefined, onSaved: () => void)
       kind: next,
       ...(!hasCustomEmoji && { emoji: EMOJI_BY_KIND[next][0] }),
       // Changing `kind` to or from a card must preserve the sign of a stored opening balance.
-      ...(stored && opening && { openingBalance: amounts.write(negateIfCard(next, opening)) }),
+      ...(stored &&
+        opening && { openingBalance: amounts.write(negateIfCard(next, opening), values.currency) }),
     });
   }
 

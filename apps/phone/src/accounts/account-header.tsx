@@ -7,10 +7,13 @@ import { Caption, Words } from "@homesum/components/text/words.tsx";
 import type { Account } from "@homesum/domain/accounts/schemas.ts";
 import { describeCurrency } from "@homesum/domain/currencies/catalogue.ts";
 import { Exact } from "@homesum/domain/money/decimal.ts";
+import type { NetWorth } from "@homesum/domain/net-worth/schemas.ts";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { RatesStatus } from "../home/rates-status.tsx";
+
+const NO_RATE_STATUS = { stale: [], ratesAsOf: null, sampleRates: false };
 
 export function AccountHeader({ account }: { account: Account }): ReactNode {
   const { t } = useTranslation("accounts");
@@ -39,6 +42,7 @@ export function AccountHeader({ account }: { account: Account }): ReactNode {
         short={false}
       />
       <ConvertedBalance account={account} />
+      <BalanceStatus currency={currency} />
     </View>
   );
 }
@@ -46,7 +50,7 @@ export function AccountHeader({ account }: { account: Account }): ReactNode {
 function ConvertedBalance({ account: { id, currency } }: { account: Account }): ReactNode {
   const { t } = useTranslation("accounts", { keyPrefix: "detail" });
   const figureText = useFigureText();
-  const { data: netWorth, error, isFetching } = useNetWorth();
+  const netWorth = useNetWorth().data;
   const converted = netWorth?.accounts.find((account) => account.id === id)?.converted;
   if (!netWorth || converted === undefined || currency === netWorth.currency) return null;
 
@@ -54,26 +58,30 @@ function ConvertedBalance({ account: { id, currency } }: { account: Account }): 
   if (converted === null)
     return <Caption tone="caution">{t("noRate", { currency, primary })}</Caption>;
 
-  // `currencies` omits a currency whose total balance is zero.
-  const rate = netWorth.currencies.find(({ code }) => code === currency)?.rate;
-  const staleCodes = netWorth.stale.filter((code) => code === currency || code === primary);
+  const rate = findAppliedRate(netWorth, currency);
   return (
-    <>
-      <Row wrap gap={4} testID="account-value" style={{ alignItems: "baseline", rowGap: 0 }}>
-        <Figure amount={converted} currency={primary} size="small" tone="text" />
-        {rate ? (
-          <Caption>
-            {t("atRate", {
-              rate: figureText.rate({ base: currency, quote: primary, rate: new Exact(rate) }),
-            })}
-          </Caption>
-        ) : null}
-      </Row>
-      <RatesStatus
-        worth={{ ...netWorth, stale: staleCodes }}
-        error={error}
-        isRefreshing={isFetching}
-      />
-    </>
+    <Row wrap gap={4} testID="account-value" style={{ alignItems: "baseline", rowGap: 0 }}>
+      <Figure amount={converted} currency={primary} size="small" tone="text" />
+      {rate && (
+        <Caption>
+          {t("atRate", { rate: figureText.rate({ base: currency, quote: primary, rate }) })}
+        </Caption>
+      )}
+    </Row>
   );
+}
+
+/** A balance that needs no rate can still be stale, when offline or after a failed refetch. */
+function BalanceStatus({ currency }: { currency: string }): ReactNode {
+  const { data: netWorth, error } = useNetWorth();
+  if (!netWorth) return null;
+  const stale = netWorth.stale.filter((code) => code === currency || code === netWorth.currency);
+  const status = findAppliedRate(netWorth, currency) ? { ...netWorth, stale } : NO_RATE_STATUS;
+  return <RatesStatus worth={status} error={error} />;
+}
+
+/** Undefined for the primary currency, an unpriced one, and one whose total balance is zero. */
+function findAppliedRate(netWorth: NetWorth, currency: string): Exact | undefined {
+  const rate = netWorth.currencies.find(({ code }) => code === currency)?.rate;
+  return rate && currency !== netWorth.currency ? new Exact(rate) : undefined;
 }

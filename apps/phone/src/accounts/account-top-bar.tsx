@@ -1,4 +1,5 @@
 import { useFetchAccountUsage } from "@homesum/api-client/accounts.ts";
+import { useNetWorth } from "@homesum/api-client/net-worth.ts";
 import { IconAction } from "@homesum/components/controls/icon-action.tsx";
 import { SlowSpinner } from "@homesum/components/feedback/slow-spinner.tsx";
 import { TopBar } from "@homesum/components/layout/top-bar.tsx";
@@ -23,6 +24,7 @@ export function AccountTopBar({ account }: { account: Account }): ReactNode {
   const confirmDelete = useConfirmDelete(account);
   const [isFetchingUsage, setFetchingUsage] = useState(false);
   const isMutating = useIsMutating() > 0;
+  const isFetchingBalance = useNetWorth().isFetching;
 
   function fetchUsage(): Promise<AccountUsage> {
     setFetchingUsage(true);
@@ -41,7 +43,7 @@ export function AccountTopBar({ account }: { account: Account }): ReactNode {
 
   return (
     <TopBar scrolledTitle={account.name} onLeave={goBack}>
-      {(isFetchingUsage || isMutating) && <SlowSpinner size={18} />}
+      {(isFetchingUsage || isMutating || isFetchingBalance) && <SlowSpinner size={18} />}
       <IconAction
         icon={PencilSimpleIcon}
         label={t("edit")}

@@ -13,7 +13,11 @@ import { useIsOnline } from "../platform/connectivity.ts";
 import { localDateOf, useToday } from "../platform/today.ts";
 import { useRefresh } from "../shell/refresh.ts";
 
-type RatesStatusProps = { worth: NetWorth; error: Error | null; isRefreshing: boolean };
+type RatesStatusProps = {
+  worth: Pick<NetWorth, "stale" | "ratesAsOf" | "sampleRates">;
+  error: Error | null;
+  isRefreshing?: boolean;
+};
 
 export function RatesStatus({ worth, error, isRefreshing }: RatesStatusProps): ReactNode {
   const { t } = useTranslation("home", { keyPrefix: "rates" });
