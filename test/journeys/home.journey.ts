@@ -91,6 +91,18 @@ test("accounts can be put in another order", async ({ phone }) => {
   await expect(home(phone).accounts).toContainText(["Third", "First", "Second"]);
 });
 
+test("a long press moves an account to the top", async ({ phone }) => {
+  for (const name of ["First", "Second", "Third"]) await user.addAccount("EUR", "1", { name });
+  await phone.open(user);
+  await phone.tap("Reorder accounts");
+  await phone.button("Move Third up").hover();
+  await phone.page.mouse.down();
+  await expect(phone.button("Move Third up")).toBeDisabled();
+  await phone.page.mouse.up();
+  await phone.tap("Save order");
+  await expect(home(phone).accounts).toContainText(["Third", "First", "Second"]);
+});
+
 test("left open overnight, Home comes back with the new day's rates and delta", async ({
   phone,
   server,

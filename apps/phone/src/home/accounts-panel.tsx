@@ -3,13 +3,12 @@ import { ActionButton } from "@homesum/components/controls/action-button.tsx";
 import { Notice } from "@homesum/components/feedback/notice.tsx";
 import { useFigureText } from "@homesum/components/figures/figure-text.ts";
 import { RowsCard } from "@homesum/components/layout/cards.tsx";
-import { Section } from "@homesum/components/layout/section.tsx";
+import { ListHeading } from "@homesum/components/layout/list-heading.tsx";
 import { present } from "@homesum/components/overlays/overlay-stack.tsx";
 import type { NetWorth } from "@homesum/domain/net-worth/schemas.ts";
 import { hasRate } from "@homesum/domain/rates/conversion.ts";
 import { router } from "expo-router";
 import { ArrowsDownUpIcon } from "phosphor-react-native/src/icons/ArrowsDownUp";
-import { PlusIcon } from "phosphor-react-native/src/icons/Plus";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -25,19 +24,8 @@ export function AccountsPanel({ worth }: { worth: NetWorth }): ReactNode {
   return (
     <>
       {worth.unpriced.length > 0 && <LeftOut worth={worth} />}
-      <View style={{ marginTop: -12 }}>
-        <Section
-          title={t("accounts")}
-          aside={
-            <ActionButton
-              compact
-              look="link"
-              icon={PlusIcon}
-              label={t("addAccount")}
-              onPress={addAccount}
-            />
-          }
-        />
+      <ListHeading title={t("accounts")} addLabel={t("addAccount")} onAdd={addAccount} />
+      <View>
         <ShareBar accounts={accounts} />
         <RowsCard>
           {accounts.map((account) => (

@@ -5,6 +5,7 @@ import { ListRow } from "@homesum/components/layout/list-row.tsx";
 import { Tile } from "@homesum/components/layout/tile.tsx";
 import { useOverlay } from "@homesum/components/overlays/overlay-stack.tsx";
 import { Sheet } from "@homesum/components/overlays/sheet.tsx";
+import { Caption } from "@homesum/components/text/words.tsx";
 import type { Account } from "@homesum/domain/accounts/schemas.ts";
 import { ArrowDownIcon } from "phosphor-react-native/src/icons/ArrowDown";
 import { ArrowUpIcon } from "phosphor-react-native/src/icons/ArrowUp";
@@ -25,9 +26,9 @@ export function ReorderSheet({ accounts }: { accounts: Account[] }): ReactNode {
   });
   const { order } = editor.values;
 
-  function move(account: Account, to: number): void {
+  function moveAccount(account: Account, toIndex: number): void {
     const others = order.filter(({ id }) => id !== account.id);
-    editor.change({ order: [...others.slice(0, to), account, ...others.slice(to)] });
+    editor.change({ order: [...others.slice(0, toIndex), account, ...others.slice(toIndex)] });
   }
 
   return (
@@ -37,7 +38,8 @@ export function ReorderSheet({ accounts }: { accounts: Account[] }): ReactNode {
       footer={<SaveButton editor={editor} label={t("save")} />}
     >
       <View>
-        {order.map((account, at) => (
+        {order.length > 2 && <Caption>{t("hint")}</Caption>}
+        {order.map((account, index) => (
           <ListRow
             key={account.id}
             leading={<Tile emoji={account.emoji} color={account.color} />}
@@ -48,14 +50,16 @@ export function ReorderSheet({ accounts }: { accounts: Account[] }): ReactNode {
                 <IconAction
                   icon={ArrowUpIcon}
                   label={t("up", { name: account.name })}
-                  disabled={at === 0}
-                  onPress={() => move(account, at - 1)}
+                  disabled={index === 0}
+                  onPress={() => moveAccount(account, index - 1)}
+                  onLongPress={() => moveAccount(account, 0)}
                 />
                 <IconAction
                   icon={ArrowDownIcon}
                   label={t("down", { name: account.name })}
-                  disabled={at === order.length - 1}
-                  onPress={() => move(account, at + 1)}
+                  disabled={index === order.length - 1}
+                  onPress={() => moveAccount(account, index + 1)}
+                  onLongPress={() => moveAccount(account, order.length - 1)}
                 />
               </Row>
             }
