@@ -1,7 +1,14 @@
 import { remove as removeAccents } from "remove-accents";
 
-/** Text as search compares it: no letter case and no accents, so `dong` finds `Đồng`. */
+const NON_ASCII_RUN = /[\u0080-\uffff]+/g;
+const COMBINING_MARK = /[\u0300-\u036f]/g;
+
+/** Removes letter case and accents from `text`, so that `dong` matches `Đồng`. */
 export function foldForSearch(text: string): string {
-  const unmarked = text.normalize("NFKD").replace(/[\u0300-\u036f]/g, "");
-  return removeAccents(unmarked).toLowerCase().toUpperCase();
+  // `removeAccents` tries 400 alternatives per character, and Hermes has no regex JIT.
+  return text.replace(NON_ASCII_RUN, removeDiacritics).toLowerCase().toUpperCase();
+}
+
+function removeDiacritics(text: string): string {
+  return removeAccents(text.normalize("NFKD").replace(COMBINING_MARK, ""));
 }
