@@ -1,11 +1,6 @@
 import { type ReactNode, useMemo } from "react";
-import {
-  configureFonts,
-  MD3DarkTheme,
-  MD3LightTheme,
-  type MD3Theme,
-  ThemeProvider,
-} from "react-native-paper";
+// Paper's Babel plugin has no mapping for MD3LightTheme or MD3DarkTheme: either bundles all of Paper.
+import { configureFonts, type MD3Theme, ThemeProvider, useTheme } from "react-native-paper";
 import { type Colors, ColorsContext, DARK, LIGHT } from "./colors.ts";
 import { FONT } from "./typography.ts";
 
@@ -17,18 +12,19 @@ export function LookProvider({
   children: ReactNode;
 }): ReactNode {
   const colors = dark ? DARK : LIGHT;
-  const paper = useMemo(
-    () => forPaper(dark ? MD3DarkTheme : MD3LightTheme, colors),
-    [dark, colors],
+  const defaultTheme = useTheme();
+  const paperTheme = useMemo(
+    () => createPaperTheme({ ...defaultTheme, dark }, colors),
+    [defaultTheme, dark, colors],
   );
   return (
     <ColorsContext value={colors}>
-      <ThemeProvider theme={paper}>{children}</ThemeProvider>
+      <ThemeProvider theme={paperTheme}>{children}</ThemeProvider>
     </ColorsContext>
   );
 }
 
-function forPaper(base: MD3Theme, colors: Colors): MD3Theme {
+function createPaperTheme(base: MD3Theme, colors: Colors): MD3Theme {
   return {
     ...base,
     fonts: configureFonts({ config: { fontFamily: FONT.regular } }),
