@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { AccessibilityInfo, KeyboardAvoidingView, StyleSheet, View } from "react-native";
 import FlashMessage, {
   hideMessage,
   type MessageComponentProps,
@@ -13,7 +13,7 @@ import { ColorsContext, HEADER_GRADIENT, ON_HEADER } from "../theme/colors.ts";
 import { GUTTER, MOTION_MS, RADIUS } from "../theme/metrics.ts";
 
 /** Clears the tab bar's raised button, and a form's Save. */
-const LIFT = 88;
+const BOTTOM_OFFSET = 88;
 
 export function showToast(message: string, action?: { label: string; onPress: () => void }): void {
   const act = (): void => {
@@ -30,15 +30,22 @@ export function showToast(message: string, action?: { label: string; onPress: ()
 }
 
 export function ToastHost(): ReactNode {
+  const bottomInset = useSafeAreaInsets().bottom;
   return (
-    <View style={[styles.host, { bottom: useSafeAreaInsets().bottom + LIFT }]}>
-      <FlashMessage
-        position="bottom"
-        animated={!useReducedMotion()}
-        animationDuration={MOTION_MS.reveal}
-        MessageComponent={ToastCard}
-      />
-    </View>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-bottomInset}
+      style={styles.host}
+    >
+      <View style={[styles.anchor, { marginBottom: bottomInset + BOTTOM_OFFSET }]}>
+        <FlashMessage
+          position="bottom"
+          animated={!useReducedMotion()}
+          animationDuration={MOTION_MS.reveal}
+          MessageComponent={ToastCard}
+        />
+      </View>
+    </KeyboardAvoidingView>
   );
 }
 
@@ -54,7 +61,8 @@ function ToastCard({ message: { message }, renderAfterContent }: MessageComponen
 }
 
 const styles = StyleSheet.create({
-  host: { position: "absolute", top: 0, left: GUTTER, right: GUTTER, pointerEvents: "box-none" },
+  host: { position: "absolute", inset: 0, pointerEvents: "box-none" },
+  anchor: { flex: 1, marginHorizontal: GUTTER, pointerEvents: "box-none" },
   card: {
     flexDirection: "row",
     alignItems: "center",

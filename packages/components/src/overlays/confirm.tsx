@@ -7,6 +7,7 @@ import { useColors } from "../theme/colors.ts";
 import { RADIUS } from "../theme/metrics.ts";
 import { ModalFrame } from "./modal-frame.tsx";
 import { present, useOverlay, usePickAndDismiss } from "./overlay-stack.tsx";
+import { OverlayTitle } from "./overlay-title.tsx";
 
 type Question<Answer> = {
   title: string;
@@ -53,9 +54,7 @@ function QuestionDialog<Answer>({
         style={[styles.dialog, { backgroundColor: useColors().card, opacity: leaving ? 0 : 1 }]}
       >
         <ScrollView contentContainerStyle={styles.content}>
-          <Words role="heading" variant="title">
-            {title}
-          </Words>
+          <OverlayTitle>{title}</OverlayTitle>
           <Words tone="secondary" style={styles.message}>
             {message}
           </Words>

@@ -1,12 +1,5 @@
 import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from "react";
-import {
-  BackHandler,
-  KeyboardAvoidingView,
-  Platform,
-  Pressable,
-  StyleSheet,
-  View,
-} from "react-native";
+import { BackHandler, Platform, Pressable, StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 import { useColors } from "../theme/colors.ts";
 import { MOTION_MS } from "../theme/metrics.ts";
@@ -40,6 +33,8 @@ export function ModalFrame({ role, label, onLeave, children }: ModalFrameProps):
       aria-modal
       aria-label={label}
       tabIndex={-1}
+      // A flattened view would never receive VoiceOver's escape gesture.
+      collapsable={false}
       onAccessibilityEscape={onLeave}
       style={styles.frame}
     >
@@ -48,9 +43,7 @@ export function ModalFrame({ role, label, onLeave, children }: ModalFrameProps):
       >
         <Pressable aria-hidden tabIndex={-1} onPress={onLeave} style={styles.frame} />
       </Animated.View>
-      <KeyboardAvoidingView behavior="padding" style={styles.content}>
-        {children}
-      </KeyboardAvoidingView>
+      <View style={styles.content}>{children}</View>
     </View>
   );
 }

@@ -6,16 +6,18 @@ import { type LayoutChangeEvent, StyleSheet, useWindowDimensions, View } from "r
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconAction } from "../controls/icon-action.tsx";
 import { Row } from "../layout/flow.tsx";
-import { Words } from "../text/words.tsx";
+import { useFocusedInputScroll } from "../layout/focused-input-scroll.ts";
 import { useColors } from "../theme/colors.ts";
 import { MOTION_MS, RADIUS } from "../theme/metrics.ts";
 import { confirmDiscard } from "./confirm.tsx";
 import { ModalFrame } from "./modal-frame.tsx";
 import { useOverlay } from "./overlay-stack.tsx";
+import { OverlayTitle } from "./overlay-title.tsx";
+import { SheetFocusBoundary } from "./sheet-focus-boundary.tsx";
 
 export const SHEET_MARGIN = 20;
 const SLIDE = { duration: MOTION_MS.sheet };
-const PEEK = 24;
+const TOP_MARGIN = 24;
 
 export type SheetProps = {
   title: string;
@@ -37,28 +39,34 @@ export function Sheet({ title, aside, footer, unsaved, tall, children }: SheetPr
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const windowHeight = useWindowDimensions().height;
-  const sheet = useRef<BottomSheet>(null);
-  const [room, measureRoom] = useHeight();
-  const [head, measureHead] = useHeight();
-  const [body, measureBody] = useHeight();
-  const [foot, measureFoot] = useHeight();
-  const isMeasured = room > 0 && head > 0 && foot > 0 && (tall || body > 0);
-  const height = Math.min(room - insets.top - PEEK, tall ? room : head + body + foot);
+  const sheetRef = useRef<BottomSheet>(null);
+  const { scrollViewProps, contentRef } = useFocusedInputScroll();
+  const [containerHeight, measureContainer] = useHeight();
+  const [headerHeight, measureHeader] = useHeight();
+  const [bodyHeight, measureBody] = useHeight();
+  const [footerHeight, measureFooter] = useHeight();
+  const isMeasured =
+    containerHeight > 0 && headerHeight > 0 && footerHeight > 0 && (tall || bodyHeight > 0);
+  const topInset = insets.top + TOP_MARGIN;
+  const maxHeight = containerHeight - topInset;
+  const height = tall ? maxHeight : Math.min(maxHeight, headerHeight + bodyHeight + footerHeight);
 
   useEffect(() => {
-    if (leaving) sheet.current?.forceClose();
+    if (leaving) sheetRef.current?.forceClose();
   }, [leaving]);
 
-  async function leave(): Promise<void> {
+  async function requestClose(): Promise<void> {
     if (!unsaved || (await confirmDiscard())) dismiss();
   }
 
   return (
-    <ModalFrame role="dialog" label={title} onLeave={leave}>
-      <View style={styles.room} onLayout={measureRoom}>
+    <ModalFrame role="dialog" label={title} onLeave={requestClose}>
+      <View style={styles.container} onLayout={measureContainer}>
         <BottomSheet
-          ref={sheet}
+          ref={sheetRef}
           snapPoints={[isMeasured ? height : 1]}
+          topInset={topInset}
+          keyboardBlurBehavior="restore"
           enableDynamicSizing={false}
           enableOverDrag={false}
           overDragResistanceFactor={0}
@@ -72,39 +80,40 @@ export function Sheet({ title, aside, footer, unsaved, tall, children }: SheetPr
           accessibilityLabel={null}
           style={[styles.sheet, { backgroundColor: colors.card }]}
         >
-          <View onLayout={measureHead}>
-            <View style={[styles.grip, { backgroundColor: colors.line }]} />
-            <Row style={styles.head}>
-              <Row spread style={styles.fill}>
-                <Words role="heading" variant="title">
-                  {title}
-                </Words>
-                {aside}
+          <SheetFocusBoundary>
+            <View onLayout={measureHeader}>
+              <View style={[styles.handle, { backgroundColor: colors.line }]} />
+              <Row style={styles.header}>
+                <Row spread style={styles.fill}>
+                  <OverlayTitle>{title}</OverlayTitle>
+                  {aside}
+                </Row>
+                <IconAction icon={XIcon} label={t("close")} onPress={requestClose} />
               </Row>
-              <IconAction icon={XIcon} label={t("close")} onPress={leave} />
-            </Row>
-          </View>
-          {tall ? (
-            // BottomSheet's content is unbounded until its first layout, so without `maxHeight`
-            // a virtualized list would render every row.
-            <View style={[styles.fill, { maxHeight: windowHeight }]}>{children}</View>
-          ) : (
-            <BottomSheetScrollView
-              keyboardShouldPersistTaps="handled"
-              tabIndex={0}
-              style={styles.fill}
+            </View>
+            {tall ? (
+              // BottomSheet's content is unbounded until its first layout, so without `maxHeight`
+              // a virtualized list would render every row.
+              <View style={[styles.fill, { maxHeight: windowHeight }]}>{children}</View>
+            ) : (
+              <BottomSheetScrollView
+                {...scrollViewProps}
+                keyboardShouldPersistTaps="handled"
+                tabIndex={0}
+                style={styles.scrollView}
+              >
+                <View ref={contentRef} style={styles.body} onLayout={measureBody}>
+                  {children}
+                </View>
+              </BottomSheetScrollView>
+            )}
+            <View
+              style={[styles.footer, { paddingBottom: insets.bottom + (footer ? 16 : 4) }]}
+              onLayout={measureFooter}
             >
-              <View style={styles.body} onLayout={measureBody}>
-                {children}
-              </View>
-            </BottomSheetScrollView>
-          )}
-          <View
-            style={[styles.foot, { paddingBottom: insets.bottom + (footer ? 16 : 4) }]}
-            onLayout={measureFoot}
-          >
-            {footer}
-          </View>
+              {footer}
+            </View>
+          </SheetFocusBoundary>
         </BottomSheet>
       </View>
     </ModalFrame>
@@ -117,11 +126,13 @@ function useHeight(): [number, (event: LayoutChangeEvent) => void] {
 }
 
 const styles = StyleSheet.create({
-  room: { flex: 1, pointerEvents: "box-none" },
+  container: { flex: 1, pointerEvents: "box-none" },
   fill: { flex: 1 },
+  // Android clears the focus inside a view of zero height, which would undo `autoFocus` on opening.
+  scrollView: { flex: 1, minHeight: 1 },
   sheet: { borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet },
-  grip: { alignSelf: "center", width: 40, height: 4, borderRadius: 2, marginTop: 8 },
-  head: { paddingLeft: SHEET_MARGIN, paddingRight: 8, paddingTop: 8, paddingBottom: 4 },
+  handle: { alignSelf: "center", width: 40, height: 4, borderRadius: 2, marginTop: 8 },
+  header: { paddingLeft: SHEET_MARGIN, paddingRight: 8, paddingTop: 8, paddingBottom: 4 },
   body: { paddingHorizontal: SHEET_MARGIN, paddingTop: 2, paddingBottom: 8, gap: 12 },
-  foot: { paddingHorizontal: SHEET_MARGIN, paddingTop: 8, gap: 8 },
+  footer: { paddingHorizontal: SHEET_MARGIN, paddingTop: 8, gap: 8 },
 });
