@@ -1,3 +1,4 @@
+import { TAB_ROLE } from "@homesum/components/controls/tab-role.ts";
 import { fireEvent, isHiddenFromAccessibility, screen } from "@testing-library/react-native";
 import { RefreshControl } from "react-native";
 import { runAndFlush } from "./flush.ts";
@@ -8,7 +9,8 @@ const LAYOUT_EVENT = {
 };
 
 export function pressRole(role, name) {
-  return runAndFlush(() => fireEvent.press(screen.getByRole(role, { name })));
+  const platformRole = role === "tab" ? TAB_ROLE : role;
+  return runAndFlush(() => fireEvent.press(screen.getByRole(platformRole, { name })));
 }
 
 export function pressButton(name) {

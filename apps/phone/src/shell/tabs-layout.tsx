@@ -1,3 +1,4 @@
+import { TAB_ROLE } from "@homesum/components/controls/tab-role.ts";
 import { Touchable } from "@homesum/components/controls/touchable.tsx";
 import { Glyph } from "@homesum/components/text/glyph.tsx";
 import { Words } from "@homesum/components/text/words.tsx";
@@ -40,7 +41,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
     const tone = isCurrent ? "accent" : "secondary";
     return (
       <Touchable
-        role="tab"
+        role={TAB_ROLE}
         aria-selected={isCurrent}
         onPress={() => navigation.navigate(name)}
         style={styles.tab}

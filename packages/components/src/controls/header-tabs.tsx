@@ -4,6 +4,7 @@ import { Row } from "../layout/flow.tsx";
 import { Words } from "../text/words.tsx";
 import { useColors } from "../theme/colors.ts";
 import type { ChoiceProps } from "./choice.ts";
+import { TAB_ROLE } from "./tab-role.ts";
 import { Touchable } from "./touchable.tsx";
 
 /** In points. On a narrower window, three tabs need the smaller text variant to fit on one line. */
@@ -26,7 +27,7 @@ export function HeaderTabs<Value extends string>({
       {options.map((option) => (
         <Touchable
           key={option}
-          role="tab"
+          role={TAB_ROLE}
           aria-selected={option === value}
           onPress={() => onChange(option)}
           style={styles.tab}

@@ -10,6 +10,7 @@ import { TOUCH_TARGET } from "../theme/metrics.ts";
 import { TYPE } from "../theme/typography.ts";
 import { FieldFrame } from "./field-frame.tsx";
 import { IconAction } from "./icon-action.tsx";
+import { getSelectionProps } from "./selection-colors.ts";
 import { BARE_INPUT, type TextBoxProps } from "./text-box.tsx";
 
 type SearchBoxProps = Pick<TextBoxProps, "label" | "value" | "onChange" | "autoFocus">;
@@ -35,7 +36,7 @@ export function SearchBox({ label, onChange, ...input }: SearchBoxProps): ReactN
           onFocus={() => setFocused(true)}
           onBlur={() => setFocused(false)}
           placeholderTextColor={colors.secondary}
-          selectionColor={colors.accent}
+          {...getSelectionProps(colors)}
           style={[BARE_INPUT, TYPE.body, { flex: 1, minHeight: TOUCH_TARGET, color: colors.text }]}
         />
         {input.value !== "" && (

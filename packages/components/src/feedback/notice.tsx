@@ -7,16 +7,18 @@ import { Glyph } from "../text/glyph.tsx";
 import { Words } from "../text/words.tsx";
 import { tint, useColors } from "../theme/colors.ts";
 import { RADIUS } from "../theme/metrics.ts";
+import { useAnnouncement } from "./announcement.ts";
 
 type NoticeProps = {
   /** `caution` is for a figure that is stale or incomplete, and `failure` for what did not work. */
   kind: "caution" | "failure";
   action?: { label: string; onPress: () => void };
-  children: ReactNode;
+  children: string;
 };
 
 export function Notice({ kind, action, children }: NoticeProps): ReactNode {
   const colors = useColors();
+  useAnnouncement(kind === "failure" ? children : undefined);
   const look =
     kind === "caution"
       ? ({
