@@ -57,6 +57,12 @@ describe("email sign-in", () => {
     expect(screen.getByTestId("net-worth")).toHaveTextContent("0.00 EUR");
   });
 
+  test("Use another email keeps the typed address for correction", async () => {
+    await pressButton("Email me a code");
+    await pressButton("Use another email");
+    expect(screen.getByLabelText("Email")).toHaveDisplayValue(EMAIL);
+  });
+
   test("the code field requests the numeric keyboard and one-time-code autofill", async () => {
     await pressButton("Email me a code");
     expect(screen.getByLabelText("Code").props).toMatchObject({
@@ -177,6 +183,15 @@ describe("background task", () => {
   test("posts nothing without a session", async () => {
     expect(await runTask()).toBe(BackgroundTaskResult.Success);
     expect(await postedDates(user)).toEqual([]);
+  });
+
+  test("erases the keychain item and the cache on a 401", async () => {
+    await storeSession(user);
+    await AsyncStorage.setItem("homesum.cache", "{}");
+    await user.delete("/profile");
+    await runTask();
+    expect(keychainItems.size).toBe(0);
+    expect(await AsyncStorage.getAllKeys()).toEqual([]);
   });
 
   test("reports a failure while offline", async () => {

@@ -88,6 +88,15 @@ describe("Export", () => {
     expect(shareAsync).not.toHaveBeenCalled();
   });
 
+  test("a download that fails with a revoked session signs out", async () => {
+    await user.post("/auth/sign-out");
+    createDownloadTask.mockReturnValueOnce({
+      downloadAsync: () => Promise.reject(new Error("HTTP 401")),
+    });
+    await pressButton("Export everything");
+    expect(screen.getByText("Sign in or start")).toBeVisible();
+  });
+
   test("signing out deletes the directory of the exported file", async () => {
     await pressButton("Export everything");
     const { parentDirectory } = new File(shareAsync.mock.lastCall[0]);

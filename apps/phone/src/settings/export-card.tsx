@@ -1,4 +1,5 @@
 import { getExportRequest } from "@homesum/api-client/export.ts";
+import { useProfile } from "@homesum/api-client/profile.ts";
 import { showToast } from "@homesum/components/feedback/toast.tsx";
 import { RowsCard } from "@homesum/components/layout/cards.tsx";
 import { EXPORT_MEDIA_TYPES, type ExportFormat } from "@homesum/domain/export/schemas.ts";
@@ -22,6 +23,7 @@ export function ExportCard(): ReactNode {
   const { t } = useTranslation("settings", { keyPrefix: "export" });
   const { api, fileShare } = useServices();
   const session = useSession((state) => state.current);
+  const refetchProfile = useProfile().refetch;
   const today = useToday();
   const [pendingFormat, setPendingFormat] = useState<ExportFormat>();
 
@@ -42,7 +44,10 @@ export function ExportCard(): ReactNode {
     try {
       await fileShare.shareRemoteFile(file, signal);
     } catch {
-      if (!signal.aborted) showToast(t("failed"));
+      if (signal.aborted) return;
+      showToast(t("failed"));
+      // The download bypasses the API client, so only a request of its own can detect a 401.
+      void refetchProfile();
     }
     setPendingFormat(undefined);
   }

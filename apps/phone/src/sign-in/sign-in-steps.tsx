@@ -15,12 +15,14 @@ export function SignInSteps(): ReactNode {
   const { t } = useTranslation("signIn");
   const { api, secrets } = useServices();
   const call = useMemo(() => connectApi(api), [api]);
-  const [codeRecipient, setCodeRecipient] = useState<string>();
+  const [codeRecipient, setCodeRecipient] = useState("");
+  const [isCodeSent, setCodeSent] = useState(false);
   const [unconfirmedIdentity, setUnconfirmedIdentity] = useState<UnconfirmedIdentity>();
 
   async function sendCode(email: string): Promise<void> {
     await call(signInEndpoints.sendCode, { body: { email } });
     setCodeRecipient(email);
+    setCodeSent(true);
   }
 
   async function submitCode(answer: { email: string; code: string }): Promise<void> {
@@ -36,13 +38,13 @@ export function SignInSteps(): ReactNode {
     if (result.status === "emailCodeNeeded") setUnconfirmedIdentity(result.identity);
   }
 
-  if (codeRecipient) {
+  if (isCodeSent) {
     return (
       <CodeStep
         email={codeRecipient}
         onAnswer={submitCode}
         onResend={() => sendCode(codeRecipient)}
-        onBack={() => setCodeRecipient(undefined)}
+        onBack={() => setCodeSent(false)}
       />
     );
   }
@@ -65,7 +67,7 @@ export function SignInSteps(): ReactNode {
   }
   return (
     <>
-      <EmailStep key="signIn" purpose="signIn" onSend={sendCode} />
+      <EmailStep key="signIn" purpose="signIn" initialEmail={codeRecipient} onSend={sendCode} />
       <IdentityButtons onSignIn={submitIdentity} />
     </>
   );
