@@ -83,6 +83,28 @@ test("a transfer with no rate waits until its received amount is entered", async
   expect(await listTransactions(user)).toMatchObject([{ amount: "10", toAmount: "280000" }]);
 });
 
+test("a server error for template.amount appears beside the amount", async ({ phone }) => {
+  await user.patch(`/accounts/${account.id}`, { currency: "KWD" });
+  await phone.open(user, "/planning");
+  await phone.tap("Add a schedule");
+  await phone.fill("You spend", "0.125");
+  await phone.page.route("**/api/accounts", (route) => route.abort());
+  await user.patch(`/accounts/${account.id}`, { currency: "EUR" });
+  await phone.tap("Save schedule");
+  await expect(phone.role("alert")).toContainText("2 decimals");
+  const errorBounds = await phone.role("alert").boundingBox();
+  const nextFieldBounds = await phone.role("radio", "Expense").boundingBox();
+  expect(errorBounds.y).toBeLessThan(nextFieldBounds.y);
+});
+
+test("a long list renders only the rows near the viewport", async ({ phone }) => {
+  const draft = scheduleDraft(account, "2027-02-01");
+  await Promise.all(Array.from({ length: 40 }, () => user.post("/schedules", draft)));
+  await phone.open(user, "/planning");
+  await expect(phone.testId("schedule").first()).toBeVisible();
+  expect(await phone.testId("schedule").count()).toBeLessThan(40);
+});
+
 test("deleting a schedule keeps its postings", async ({ phone }) => {
   await user.post("/schedules", scheduleDraft(account, YESTERDAY));
   await phone.open(user, "/planning");

@@ -40,6 +40,13 @@ test("Check 9, subscription detection: Track turns three monthly charges into a 
   ]);
 });
 
+test("charges entered after launch are suggested without a restart", async ({ phone }) => {
+  await Promise.all([phone.page.waitForResponse("**/api/catch-up"), phone.open(user, "/planning")]);
+  await addMonthlyCharges({ note: "Music" });
+  await phone.goTo("Subscriptions");
+  await expect(phone.button("Track: Music")).toBeVisible();
+});
+
 test("Dismiss removes a candidate that was found by its category", async ({ phone }) => {
   const category = await user.addCategory("Climbing gym");
   await addMonthlyCharges({ categoryId: category.id });

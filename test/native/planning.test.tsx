@@ -53,6 +53,13 @@ describe("Scheduled Payments", () => {
     expect(screen.getByTestId("schedule")).toHaveTextContent(/Paused/);
   });
 
+  test("a toast names the schedule that was paused", async () => {
+    await createRentSchedule();
+    await renderApp({ user, path: "/planning" });
+    await pressRole("switch", "Active: Rent");
+    expect(screen.getByText("Rent is paused.")).toBeOnTheScreen();
+  });
+
   test("an edited amount shows in the list", async () => {
     await createRentSchedule();
     await renderApp({ user, path: "/planning" });
@@ -82,6 +89,13 @@ describe("Subscriptions", () => {
   test("Track turns a candidate into a subscription", async () => {
     await pressButton("Track: Music");
     expect(screen.getByTestId("schedule")).toHaveTextContent(/Music.*Next 3 Feb 2027/);
+  });
+
+  test("a subscription saved as due today is not posted by its list", async () => {
+    await pressButton("Add a subscription");
+    await fillField("You spend", "12");
+    await pressButton("Save schedule");
+    expect(screen.getByTestId("schedule")).toHaveTextContent(/Due 7 Jan 2027/);
   });
 
   test("Dismiss removes a candidate", async () => {

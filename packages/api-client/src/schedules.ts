@@ -7,7 +7,7 @@ import { type Saving, useSave, useWrite, type Writing } from "./writing.ts";
 
 const LIST_KEYS = [keyOf(scheduleEndpoints.list, {}), keyOf(subscriptionEndpoints.list, {})];
 
-/** Ordered by next occurrence. */
+/** Ordered by `nextDate`, with paused schedules last. */
 export function useScheduleList(): Reading<Schedule[]> {
   return useRead(scheduleEndpoints.list, {}, { select: itemsOf });
 }

@@ -1,4 +1,4 @@
-import { ChoiceChips } from "@homesum/components/controls/choice-chips.tsx";
+import { ChoiceBar } from "@homesum/components/controls/choice-bar.tsx";
 import { SelectBox } from "@homesum/components/controls/select-box.tsx";
 import { ToggleSwitch } from "@homesum/components/controls/toggle-switch.tsx";
 import { DateSheet } from "@homesum/components/dates/date-sheet.tsx";
@@ -40,7 +40,7 @@ export function RecurrenceFields({ form, stored }: RecurrenceFieldsProps): React
   return (
     <>
       <Section title={t("editor.frequency")}>
-        <ChoiceChips
+        <ChoiceBar
           label={t("editor.frequency")}
           options={FREQUENCIES}
           labelOf={(frequency) => t(`frequencies.${frequency}`)}

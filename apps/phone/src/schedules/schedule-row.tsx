@@ -2,6 +2,7 @@ import { useUpdateSchedule } from "@homesum/api-client/schedules.ts";
 import { ToggleSwitch } from "@homesum/components/controls/toggle-switch.tsx";
 import { Touchable } from "@homesum/components/controls/touchable.tsx";
 import { Notice } from "@homesum/components/feedback/notice.tsx";
+import { showToast } from "@homesum/components/feedback/toast.tsx";
 import { Row } from "@homesum/components/layout/flow.tsx";
 import { writeDate } from "@homesum/domain/dates/plain-date.ts";
 import type { Schedule } from "@homesum/domain/schedules/schemas.ts";
@@ -31,7 +32,8 @@ export function ScheduleRow({ schedule }: { schedule: Schedule }): ReactNode {
             statusText={statusText}
           />
         </Touchable>
-        <PauseSwitch schedule={schedule} />
+        {/* The key keeps a recycled row from inheriting another schedule's pending update. */}
+        <PauseSwitch key={id} schedule={schedule} />
       </Row>
       {waiting && (
         <Notice kind="caution">
@@ -51,10 +53,12 @@ function PauseSwitch({ schedule }: { schedule: Schedule }): ReactNode {
 
   async function setActive(isActive: boolean): Promise<void> {
     if (isActive && !(await ensureScheduleAllowed())) return;
-    updateMutation.mutate(
-      { id: schedule.id, body: { status: isActive ? "active" : "paused" } },
-      { onError: toastFailure },
-    );
+    const updated = await updateMutation.mutateAsync({
+      id: schedule.id,
+      body: { status: isActive ? "active" : "paused" },
+    });
+    // The new status moves the row, possibly out of the viewport.
+    showToast(t(`statusChanged.${updated.status}`, { title, date: writeDate(updated.nextDate) }));
   }
 
   return (
@@ -63,7 +67,7 @@ function PauseSwitch({ schedule }: { schedule: Schedule }): ReactNode {
       label={t("activeSwitch", { title })}
       value={status === "active"}
       disabled={updateMutation.isPending}
-      onChange={setActive}
+      onChange={(isActive) => setActive(isActive).catch(toastFailure)}
     />
   );
 }

@@ -1,6 +1,9 @@
 import { useScheduleList } from "@homesum/api-client/schedules.ts";
 import { BlankState } from "@homesum/components/feedback/blank-state.tsx";
 import { Figure } from "@homesum/components/figures/figure.tsx";
+import { CardSlice } from "@homesum/components/layout/cards.tsx";
+import { ListHeading } from "@homesum/components/layout/list-heading.tsx";
+import { ListScreen } from "@homesum/components/layout/list-screen.tsx";
 import { Screen } from "@homesum/components/layout/screen.tsx";
 import { Caption, Words } from "@homesum/components/text/words.tsx";
 import { writeDate } from "@homesum/domain/dates/plain-date.ts";
@@ -8,45 +11,60 @@ import type { Schedule } from "@homesum/domain/schedules/schemas.ts";
 import { CalendarDotsIcon } from "phosphor-react-native/src/icons/CalendarDots";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { Loaded } from "../shell/loaded.tsx";
 import { useRefresh } from "../shell/refresh.ts";
 import { SectionTabs } from "../shell/section-tabs.tsx";
 import { DueCard } from "./due-card.tsx";
 import { usePaymentTitle } from "./payment-summary.tsx";
 import { useAddSchedule } from "./schedule-limit.ts";
-import { ScheduleSection } from "./schedule-section.tsx";
+import { ScheduleRow } from "./schedule-row.tsx";
 
 export function ScheduledScreen(): ReactNode {
   const { t } = useTranslation("schedules");
   const schedulesQuery = useScheduleList();
-  const nextSchedule = schedulesQuery.data?.find(
-    ({ status, waiting }) => status === "active" && !waiting,
-  );
-  const addAction = { label: t("add"), onPress: useAddSchedule("payment") };
-  return (
-    <Screen
-      bar={<SectionTabs tab="planning" current="scheduled" />}
-      header={nextSchedule && <NextPayment schedule={nextSchedule} />}
-      onRefresh={useRefresh()}
-    >
-      <Loaded reading={schedulesQuery}>
-        {(schedules) =>
-          schedules.length === 0 ? (
+  const schedules = schedulesQuery.data ?? [];
+  const addSchedule = useAddSchedule("payment");
+  const frame = {
+    bar: <SectionTabs tab="planning" current="scheduled" />,
+    onRefresh: useRefresh(),
+  };
+
+  if (schedules.length === 0) {
+    return (
+      <Screen {...frame}>
+        <Loaded reading={schedulesQuery}>
+          {() => (
             <BlankState
               icon={CalendarDotsIcon}
               title={t("empty.title")}
               message={t("empty.message")}
-              action={addAction}
+              action={{ label: t("add"), onPress: addSchedule }}
             />
-          ) : (
-            <>
-              <DueCard schedules={schedules} />
-              <ScheduleSection title={t("title")} schedules={schedules} addAction={addAction} />
-            </>
-          )
-        }
-      </Loaded>
-    </Screen>
+          )}
+        </Loaded>
+      </Screen>
+    );
+  }
+
+  const nextSchedule = schedules.find(({ status, waiting }) => status === "active" && !waiting);
+  return (
+    <ListScreen
+      {...frame}
+      header={nextSchedule && <NextPayment schedule={nextSchedule} />}
+      data={schedules}
+      keyExtractor={({ id }) => id}
+      renderRow={(schedule, index) => (
+        <CardSlice first={index === 0} last={index === schedules.length - 1}>
+          <ScheduleRow schedule={schedule} />
+        </CardSlice>
+      )}
+    >
+      <DueCard schedules={schedules} />
+      <View style={{ marginBottom: 12 }}>
+        <ListHeading title={t("title")} addLabel={t("add")} onAdd={addSchedule} />
+      </View>
+    </ListScreen>
   );
 }
 

@@ -1,7 +1,7 @@
 import { accountOf } from "../transactions/rules.ts";
 import { type PricingContext, priceOccurrence } from "./posting.ts";
 import type { Schedule, StoredSchedule } from "./schemas.ts";
-import { countDue, resume } from "./timing.ts";
+import { countDue } from "./timing.ts";
 
 export function presentSchedule(schedule: StoredSchedule, context: PricingContext): Schedule {
   const { template, nextDate } = schedule;
@@ -11,16 +11,15 @@ export function presentSchedule(schedule: StoredSchedule, context: PricingContex
   return { ...schedule, currency, due, waiting: "reason" in priced ? priced : null };
 }
 
-/**
- * Ordered by next date. A paused schedule sorts by the date that resuming would give it, so its
- * switch does not move the row and leave another schedule's switch under the user's finger.
- */
+/** Active schedules come before paused ones, and each group is ordered by `nextDate`. */
 export function presentSchedules(context: PricingContext): Schedule[] {
-  const getSortKey = (schedule: Schedule): Upcoming =>
-    schedule.status === "paused" ? resume(schedule, context.today) : schedule;
-  return context.schedules
+  const schedules = context.schedules
     .map((schedule) => presentSchedule(schedule, context))
-    .sort((a, b) => bySoonest(getSortKey(a), getSortKey(b)));
+    .sort(bySoonest);
+  return [
+    ...schedules.filter(({ status }) => status === "active"),
+    ...schedules.filter(({ status }) => status === "paused"),
+  ];
 }
 
 /** Counts the due occurrences of the schedules that are not waiting. */

@@ -24,12 +24,12 @@ test("saving a schedule posts nothing, and shows it as due", async () => {
   expect(await postedDates(user)).toEqual([]);
 });
 
-test("a paused schedule is listed by its next occurrence after today", async () => {
+test("the list is ordered by nextDate, with paused schedules last", async () => {
   await create({ startDate: "2026-03-15", status: "paused" });
   await create({ startDate: "2027-01-20" });
   await create({ startDate: "2027-01-10" });
   const startDates = (await user.get("/schedules")).items.map(({ startDate }) => startDate);
-  expect(startDates).toEqual(["2027-01-10", "2026-03-15", "2027-01-20"]);
+  expect(startDates).toEqual(["2027-01-10", "2027-01-20", "2026-03-15"]);
 });
 
 test("a repeated create writes nothing, also after it has posted", async () => {
