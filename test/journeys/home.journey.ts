@@ -81,6 +81,28 @@ test("the share bar opens holdings by currency, with debts apart", async ({ phon
   await expect(phone.role("group", "Debts")).toContainText("Euro−50.00 EUR");
 });
 
+test("hidden amounts stay hidden on Home and its sheets, and in their labels", async ({
+  phone,
+}) => {
+  await user.add("income", await user.addAccount("USD", "5000"), "3000", TODAY);
+  await user.addAccount("TON", "4000");
+  async function expectNoAmounts(locator) {
+    const snapshot = await locator.ariaSnapshot();
+    expect(snapshot).toContain("••••");
+    // Rates have four decimals, and percentages end in `%`.
+    expect(snapshot).not.toMatch(/\d,\d{3}|\d\.\d\d(?![\d%])/);
+  }
+
+  await phone.open(user);
+  await phone.tap("Hide amounts");
+  await expectNoAmounts(phone.page.locator("body"));
+  await phone.tap(/^Exchange rates/);
+  await expectNoAmounts(phone.sheet("Since yesterday"));
+  await phone.tap("Close");
+  await phone.tap("Holdings by currency");
+  await expectNoAmounts(phone.sheet("Holdings"));
+});
+
 test("accounts can be put in another order", async ({ phone }) => {
   for (const name of ["First", "Second", "Third"]) await user.addAccount("EUR", "1", { name });
   await phone.open(user);

@@ -95,7 +95,11 @@ const LABEL_HEIGHT = 24;
 const styles = StyleSheet.create({
   label: { marginHorizontal: 12, paddingTop: 8, minHeight: LABEL_HEIGHT, alignSelf: "flex-start" },
   // A transform does not affect layout, so the frame keeps its height on focus.
-  inlineLabel: { transformOrigin: "left", transform: [{ translateY: 12 }, { scale: 1.15 }] },
+  inlineLabel: {
+    maxWidth: "80%",
+    transformOrigin: "left",
+    transform: [{ translateY: 12 }, { scale: 1.15 }],
+  },
   line: { flexDirection: "row", alignItems: "baseline", marginTop: -LABEL_HEIGHT },
   input: {
     flex: 1,

@@ -9,6 +9,7 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { formatWithMask } from "react-native-mask-input";
 import { TextBox, type TextBoxProps } from "../controls/text-box.tsx";
+import { capGrowth } from "../text/words.tsx";
 import { HIDDEN_FIGURE, useFigureText } from "./figure-text.ts";
 import { HeroInput } from "./hero-input.tsx";
 
@@ -16,6 +17,7 @@ const MAX_LENGTH = 64;
 
 /** A longer value gets a smaller font, so that 18 decimals fit a 320-point screen. */
 const MAX_FULL_SIZE_LENGTH = 14;
+const LONG_VALUE_PROPS = { variant: "smallFigure", ...capGrowth(1) } as const;
 
 /** From here on the grouped form has two group marks, so it cannot be misread as a decimal. */
 const MIN_GROUPED_ECHO = 1_000_000;
@@ -31,13 +33,7 @@ type AmountInputProps = Omit<TextBoxProps, "onFocus"> & {
 };
 
 /** The field for every typed amount. `value` is never reformatted, so the caret keeps its position. */
-export function AmountInput({
-  currency,
-  hero,
-  variant = "mediumFigure",
-  onChange,
-  ...field
-}: AmountInputProps): ReactNode {
+export function AmountInput({ currency, hero, onChange, ...field }: AmountInputProps): ReactNode {
   const { t } = useTranslation("components");
   const [hasBeenFocused, setHasBeenFocused] = useState(false);
   const [typedText, setTypedText] = useState<string>();
@@ -69,8 +65,9 @@ export function AmountInput({
     <HeroInput {...inputProps} currency={currency} />
   ) : (
     <TextBox
+      variant="mediumFigure"
       {...inputProps}
-      variant={inputProps.value.length > MAX_FULL_SIZE_LENGTH ? "smallFigure" : variant}
+      {...(inputProps.value.length > MAX_FULL_SIZE_LENGTH && LONG_VALUE_PROPS)}
       suffix={currency}
     />
   );
