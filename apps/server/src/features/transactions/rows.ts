@@ -1,11 +1,11 @@
-import { definePreparedQuery } from "@homesum/database/prepared-query.ts";
+import { isAnyOf } from "@homesum/database/conditions.ts";
 import { type StoredTransaction, transactions } from "@homesum/database/tables/transactions.ts";
 import { figureIn } from "@homesum/domain/rates/conversion.ts";
 import { foldForSearch } from "@homesum/domain/text/fold.ts";
 import { accountOf, type EntryContext } from "@homesum/domain/transactions/rules.ts";
 import type { Transaction } from "@homesum/domain/transactions/schemas.ts";
 import { currenciesToValue, valueEntry } from "@homesum/domain/transactions/value.ts";
-import { and, eq, sql } from "drizzle-orm";
+import { and, eq } from "drizzle-orm";
 import type { Scope } from "../../scope.ts";
 import { loadRateBook } from "../rates/stored-rates.ts";
 
@@ -14,19 +14,15 @@ export type NewTransaction = Omit<typeof transactions.$inferInsert, "userId" | "
 /** Keeps a statement well under PostgreSQL's 65,535 parameters. */
 const ROWS_A_STATEMENT = 1000;
 
-const selectTransactions = definePreparedQuery("transactions_by_id", (db) => {
-  const hasId = sql`${transactions.id} = any(${sql.placeholder("ids")}::uuid[])`;
-  return db
-    .select()
-    .from(transactions)
-    .where(and(eq(transactions.userId, sql.placeholder("userId")), hasId));
-});
-
+/** Not prepared: a generic plan made on a small table can scan all of the user's rows for `ids`. */
 export function findTransactions(
   { db, userId }: Scope,
   ids: readonly string[],
 ): Promise<StoredTransaction[]> {
-  return selectTransactions(db, { userId, ids });
+  return db
+    .select()
+    .from(transactions)
+    .where(and(eq(transactions.userId, userId), isAnyOf(transactions.id, ids)));
 }
 
 export async function findTransaction(
