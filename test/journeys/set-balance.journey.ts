@@ -68,6 +68,14 @@ test("12.345 is refused in EUR and kept in LYD", async ({ phone }) => {
   await expect(detail.balance).toHaveText("12.345 LYD");
 });
 
+test("18 decimals fit the field at 320 px", async ({ phone }) => {
+  await phone.page.setViewportSize({ width: 320, height: 568 });
+  await openSetBalance(phone, "1", { currency: "ETH" });
+  const field = phone.field("New balance");
+  await field.fill("0.000000000000000001");
+  expect(await field.evaluate((input) => input.scrollWidth - input.clientWidth)).toBe(0);
+});
+
 test("a spinner shows while the old balance waits for a slow refetch", async ({ phone }) => {
   await openSetBalance(phone, "100");
   await phone.fill("New balance", "150");

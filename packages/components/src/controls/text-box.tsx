@@ -80,7 +80,12 @@ export function TextBox({
           ]}
         />
         {suffix ? (
-          <Words variant="control" tone="secondary" style={styles.suffix}>
+          <Words
+            variant="control"
+            tone="secondary"
+            mostGrowth={input.maxFontSizeMultiplier ?? undefined}
+            style={styles.suffix}
+          >
             {suffix}
           </Words>
         ) : null}
