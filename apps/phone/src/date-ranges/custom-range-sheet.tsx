@@ -2,6 +2,7 @@ import { ActionButton } from "@homesum/components/controls/action-button.tsx";
 import { FieldFrame } from "@homesum/components/controls/field-frame.tsx";
 import { Touchable } from "@homesum/components/controls/touchable.tsx";
 import { MonthGrid } from "@homesum/components/dates/month-grid.tsx";
+import { StatusText } from "@homesum/components/feedback/status-text.tsx";
 import { Row } from "@homesum/components/layout/flow.tsx";
 import { usePickAndDismiss } from "@homesum/components/overlays/overlay-stack.tsx";
 import { Sheet } from "@homesum/components/overlays/sheet.tsx";
@@ -67,7 +68,9 @@ export function CustomRangeSheet({ initialRange, onApply }: CustomRangeSheetProp
           </View>
         ))}
       </Row>
-      <Caption aria-live="polite">{t(`prompt.${activeBound}`)}</Caption>
+      <StatusText variant="caption" tone="secondary">
+        {t(`prompt.${activeBound}`)}
+      </StatusText>
       <MonthGrid
         chosen={range}
         latest={today}

@@ -1,7 +1,8 @@
 import { ActionButton } from "@homesum/components/controls/action-button.tsx";
 import { Notice } from "@homesum/components/feedback/notice.tsx";
 import { Bone } from "@homesum/components/feedback/skeleton.tsx";
-import { Caption, Words } from "@homesum/components/text/words.tsx";
+import { StatusText } from "@homesum/components/feedback/status-text.tsx";
+import { Caption } from "@homesum/components/text/words.tsx";
 import { useQuery } from "@tanstack/react-query";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -73,9 +74,9 @@ function CheckoutMessage({ result }: { result: CheckoutResult }): ReactNode {
     case "nothingToRestore":
     case "expired":
       return (
-        <Words role="status" tone="secondary" align="center">
+        <StatusText role="status" tone="secondary" align="center">
           {t(result.status)}
-        </Words>
+        </StatusText>
       );
     case "storeFailed":
     case "unclaimed":

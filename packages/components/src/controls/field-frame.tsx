@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { View, type ViewStyle } from "react-native";
+import { useAnnouncement } from "../feedback/announcement.ts";
 import { Caption } from "../text/words.tsx";
 import { useColors } from "../theme/colors.ts";
 import { RADIUS } from "../theme/metrics.ts";
@@ -7,6 +8,7 @@ import { RADIUS } from "../theme/metrics.ts";
 export type FieldNotes = { error?: string; hint?: string };
 
 export function FieldError({ message }: { message: string | undefined }): ReactNode {
+  useAnnouncement(message);
   return message ? (
     <Caption role="alert" tone="loss">
       {message}

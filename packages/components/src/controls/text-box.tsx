@@ -11,6 +11,7 @@ import { Caption, Words } from "../text/words.tsx";
 import { useColors } from "../theme/colors.ts";
 import { TYPE, type TypeVariant } from "../theme/typography.ts";
 import { FieldFrame, type FieldNotes } from "./field-frame.tsx";
+import { getSelectionProps } from "./selection-colors.ts";
 
 /** Removes the default padding and focus outline, because `FieldFrame` draws the focus. */
 export const BARE_INPUT: TextStyle = StyleSheet.create({
@@ -69,7 +70,7 @@ export function TextBox({
           }}
           onBlur={() => setFocused(false)}
           placeholderTextColor={colors.secondary}
-          selectionColor={colors.accent}
+          {...getSelectionProps(colors)}
           style={[
             BARE_INPUT,
             TYPE[variant],

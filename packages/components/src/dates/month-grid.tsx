@@ -20,6 +20,7 @@ import { StyleSheet, View } from "react-native";
 import { Calendar, type DateData } from "react-native-calendars";
 import { IconAction } from "../controls/icon-action.tsx";
 import { Touchable } from "../controls/touchable.tsx";
+import { StatusText } from "../feedback/status-text.tsx";
 import { Row } from "../layout/flow.tsx";
 import { Words } from "../text/words.tsx";
 import { useColors } from "../theme/colors.ts";
@@ -58,9 +59,9 @@ export function MonthGrid(props: MonthGridProps): ReactNode {
       <Row gap={0}>
         <IconAction icon={CaretDoubleLeftIcon} label={t("previousYear")} {...getStepProps(-12)} />
         <IconAction icon={CaretLeftIcon} label={t("previousMonth")} {...getStepProps(-1)} />
-        <Words aria-live="polite" variant="heading" align="center" style={{ flex: 1 }}>
+        <StatusText variant="heading" align="center" style={{ flex: 1 }}>
           {writeDate(visibleMonth, "MMM yyyy")}
-        </Words>
+        </StatusText>
         <IconAction icon={CaretRightIcon} label={t("nextMonth")} {...getStepProps(1)} />
         <IconAction icon={CaretDoubleRightIcon} label={t("nextYear")} {...getStepProps(12)} />
       </Row>

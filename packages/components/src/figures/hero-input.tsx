@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { TextInput, View } from "react-native";
 import { FieldError } from "../controls/field-frame.tsx";
+import { getSelectionProps } from "../controls/selection-colors.ts";
 import { BARE_INPUT, type TextBoxProps } from "../controls/text-box.tsx";
 import { Caption, capGrowth, Words } from "../text/words.tsx";
 import { useColors } from "../theme/colors.ts";
@@ -31,7 +32,7 @@ export function HeroInput({
           onChangeText={onChange}
           {...capGrowth(1)}
           placeholderTextColor={colors.secondary}
-          selectionColor={colors.accent}
+          {...getSelectionProps(colors)}
           style={[
             BARE_INPUT,
             { fontFamily: FONT.serif, fontSize, minHeight: 64, color: colors.text },
