@@ -41,3 +41,9 @@ test("a failed save is announced", async () => {
     expect.stringMatching(/connection|offline/),
   );
 });
+
+test("a field's validation error is announced", async () => {
+  await pressButton("Add account");
+  await pressButton("Save account");
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith("Enter a name.");
+});

@@ -4,6 +4,9 @@ import { Words } from "../text/words.tsx";
 import { MOTION_MS } from "../theme/metrics.ts";
 import { useOverlay } from "./overlay-stack.tsx";
 
+/** The title does not scroll, so at the largest text size it would leave little room for content. */
+const MAX_FONT_SCALE = 1.4;
+
 /** The heading of a sheet or dialog. It takes the screen reader's focus once its overlay is on top. */
 export function OverlayTitle({ children }: { children: string }): ReactNode {
   const { onTop } = useOverlay();
@@ -21,7 +24,9 @@ export function OverlayTitle({ children }: { children: string }): ReactNode {
 
   return (
     <View ref={titleRef} accessible role="heading" style={{ maxWidth: "100%" }}>
-      <Words variant="title">{children}</Words>
+      <Words variant="title" mostGrowth={MAX_FONT_SCALE}>
+        {children}
+      </Words>
     </View>
   );
 }
