@@ -54,6 +54,20 @@ for (const grouping of ["Day", "Month"]) {
   });
 }
 
+test("by month, days without a rate between two points are shaded", async ({ phone }) => {
+  await user.addAccount("EUR", "100", { openingDate: "2026-10-11" });
+  const account = await user.addAccount("TON", "0", { openingDate: "2026-10-11" });
+  await user.add("income", account, "5", "2026-11-10");
+  await user.add("expense", account, "5", "2026-11-20");
+  const chart = await openChart(phone, user);
+  await phone.choose("Month");
+  await expect(chart.plot).toHaveAttribute("aria-valuemax", "4");
+
+  await expect(phone.testId("caution-band")).toHaveCount(1);
+  await expect(phone.text("TON had no rate on the shaded days")).toBeVisible();
+  await phone.page.screenshot({ path: "/tmp/band.png" });
+});
+
 test("a total in BTC keeps its decimals on the axis", async ({ phone }) => {
   await user.patch("/profile", { primaryCurrency: "BTC" });
   const account = await user.addAccount("BTC", "0.1284", { openingDate: "2026-10-11" });

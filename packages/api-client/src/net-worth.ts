@@ -1,5 +1,5 @@
 import type { Grouping } from "@homesum/domain/dates/periods.ts";
-import { FIRST_DATE, type PlainDate } from "@homesum/domain/dates/plain-date.ts";
+import type { PlainDate } from "@homesum/domain/dates/plain-date.ts";
 import type { SavedRange } from "@homesum/domain/dates/ranges.ts";
 import { buildHistoryQuery } from "@homesum/domain/net-worth/chart-query.ts";
 import {
@@ -9,7 +9,6 @@ import {
 import {
   type HistoryQuery,
   type NetWorth,
-  type NetWorthHistory,
   netWorthEndpoints,
 } from "@homesum/domain/net-worth/schemas.ts";
 import { keepPreviousData, type QueryKey, useQuery, useQueryClient } from "@tanstack/react-query";
@@ -62,20 +61,5 @@ function buildSeriesOptions(
 
 async function fetchSeries(call: CallApi, query: HistoryQuery): Promise<NetWorthSeries> {
   const history = await call(netWorthEndpoints.history, { query });
-  const unpricedAtStart = await fetchUnpricedAtStart(call, history);
-  return buildNetWorthSeries(history, query.group, unpricedAtStart);
-}
-
-/** Only a point lists `unpriced`, and by month or year `start` is usually not among the points. */
-async function fetchUnpricedAtStart(
-  call: CallApi,
-  { start, points }: NetWorthHistory,
-): Promise<string[]> {
-  const [firstPoint] = points;
-  if (firstPoint && firstPoint.date === start?.date) return firstPoint.unpriced;
-  if (!start || start.date < FIRST_DATE) return [];
-  const startDay = await call(netWorthEndpoints.history, {
-    query: { from: start.date, to: start.date, group: "day" },
-  });
-  return startDay.points.flatMap((point) => point.unpriced);
+  return buildNetWorthSeries(history, query.group);
 }

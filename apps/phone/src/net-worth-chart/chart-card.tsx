@@ -23,7 +23,7 @@ export function ChartCard({ seriesQuery, grouping }: ChartCardProps): ReactNode 
   const isLineWithoutFxVisible = usePreferences(
     (preferences) => preferences.isLineWithoutFxVisible,
   );
-  const unpricedCodes = new Set(seriesQuery.data?.unpricedSpans.flatMap((span) => span.codes));
+  const unpricedCodes = new Set(seriesQuery.data?.unpricedRanges.flatMap((range) => range.codes));
   return (
     <ContentCard style={{ paddingBottom: 4 }}>
       <PlaceholderDimmer isActive={seriesQuery.isPlaceholderData}>

@@ -16,7 +16,7 @@ export function NetWorthLines({ series, isLineWithoutFxVisible }: NetWorthLinesP
   const { t } = useTranslation("netWorthChart");
 
   const chartData = useMemo((): LineChartData => {
-    const { currency, grouping, dates, totals, unpricedSpans } = series;
+    const { currency, grouping, dates, totals, unpricedRanges } = series;
     const lines: LineSeries[] = [
       { label: t("netWorth"), tone: "accent", variant: "area", values: totals },
     ];
@@ -27,12 +27,12 @@ export function NetWorthLines({ series, isLineWithoutFxVisible }: NetWorthLinesP
         values: computeTotalsWithoutFx(series),
       });
     }
-    const cautionSpans = unpricedSpans.map(({ firstIndex, lastIndex, codes }) => ({
-      firstIndex,
-      lastIndex,
+    const cautionRanges = unpricedRanges.map(({ from, to, codes }) => ({
+      from,
+      to,
       note: t("unpriced.note", { codes: codes.join(", ") }),
     }));
-    return { currency, grouping, dates, series: lines, cautionSpans };
+    return { currency, grouping, dates, series: lines, cautionRanges };
   }, [series, isLineWithoutFxVisible, t]);
 
   return <LineChart data={chartData} onScrub={setScrubbedIndex} />;

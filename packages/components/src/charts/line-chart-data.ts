@@ -1,5 +1,6 @@
 import type { Grouping } from "@homesum/domain/dates/periods.ts";
 import { type PlainDate, writeDate } from "@homesum/domain/dates/plain-date.ts";
+import type { DateRange } from "@homesum/domain/dates/ranges.ts";
 import type { DecimalText } from "@homesum/domain/money/decimal.ts";
 import type { Tone } from "../theme/colors.ts";
 
@@ -12,8 +13,8 @@ export type LineSeries = {
   values: readonly DecimalText[];
 };
 
-/** Consecutive points whose values are incomplete. They are shaded, and the tooltip shows `note`. */
-type CautionSpan = { firstIndex: number; lastIndex: number; note: string };
+/** Days whose values are incomplete. They are shaded, and the tooltip shows `note`. */
+type CautionRange = DateRange & { note: string };
 
 export type LineChartData = {
   currency: string;
@@ -23,7 +24,7 @@ export type LineChartData = {
   /** Names a point in the tooltip and for screen readers. Defaults to the point's date. */
   formatPointLabel?: (index: number) => string;
   series: readonly LineSeries[];
-  cautionSpans?: readonly CautionSpan[];
+  cautionRanges?: readonly CautionRange[];
 };
 
 export function getPointLabel(data: LineChartData, index: number): string {
@@ -33,6 +34,7 @@ export function getPointLabel(data: LineChartData, index: number): string {
 }
 
 export function findCautionNote(data: LineChartData, index: number): string | undefined {
-  return data.cautionSpans?.find((span) => span.firstIndex <= index && index <= span.lastIndex)
-    ?.note;
+  const date = data.dates[index];
+  if (!date) return undefined;
+  return data.cautionRanges?.find(({ from, to }) => from <= date && date <= to)?.note;
 }

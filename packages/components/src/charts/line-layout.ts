@@ -1,17 +1,21 @@
 import { describeCurrency } from "@homesum/domain/currencies/catalogue.ts";
+import { shiftDays } from "@homesum/domain/dates/plain-date.ts";
+import type { DateRange } from "@homesum/domain/dates/ranges.ts";
 import { Exact, ZERO } from "@homesum/domain/money/decimal.ts";
 import { computeDateTicks, type DateTick } from "./date-axis.ts";
 import type { PlotPoint } from "./downsample.ts";
 import { findExtremes } from "./extremes.ts";
 import { estimateLabelWidth } from "./label-metrics.ts";
 import type { LineChartData, LineSeries } from "./line-chart-data.ts";
-import { createDateScale, createValueScale } from "./scales.ts";
+import { clamp, createDateScale, createValueScale } from "./scales.ts";
 import { computeValueTicks } from "./value-axis.ts";
 
 export const PLOT_HEIGHT = 180;
 const VALUE_LABEL_GAP = 6;
 
 export type PlottedSeries = LineSeries & { points: PlotPoint[] };
+
+type Band = { left: number; width: number };
 
 /** Positions are in points from the top left corner of the plot. */
 export type LineLayout = {
@@ -24,7 +28,7 @@ export type LineLayout = {
   hasCursorMarkers: boolean;
   valueTicks: { y: number; label: string | undefined; isZero: boolean }[];
   dateTicks: DateTick[];
-  cautionBands: { left: number; width: number }[];
+  cautionBands: Band[];
 };
 
 /** `formatTicks` returns one label for each tick, or an empty array to hide the labels. */
@@ -41,14 +45,15 @@ export function computeLineLayout(
   );
   const labels = formatTicks(ticks);
   const plotWidth = chartWidth - VALUE_LABEL_GAP - Math.max(0, ...labels.map(estimateLabelWidth));
-  const xPositions = data.dates.map(createDateScale(data.dates, plotWidth));
+  const getX = createDateScale(data.dates, plotWidth);
+  const xPositions = data.dates.map(getX);
   const getY = createValueScale(ticks, PLOT_HEIGHT);
 
-  /** The x midway between the points at `index - 1` and `index`, or else the plot's edge. */
-  function getBoundaryX(index: number): number {
-    const [previousX, x] = [xPositions[index - 1], xPositions[index]];
-    if (previousX === undefined) return 0;
-    return x === undefined ? plotWidth : (previousX + x) / 2;
+  /** Extends half a day past each end of the range, within the plot. */
+  function computeBand({ from, to }: DateRange): Band {
+    const left = clamp((getX(shiftDays(from, -1)) + getX(from)) / 2, 0, plotWidth);
+    const right = clamp((getX(to) + getX(shiftDays(to, 1))) / 2, 0, plotWidth);
+    return { left, width: right - left };
   }
 
   return {
@@ -66,9 +71,6 @@ export function computeLineLayout(
       isZero: tick.isZero(),
     })),
     dateTicks: computeDateTicks(data.dates, data.grouping, plotWidth, chartWidth),
-    cautionBands: (data.cautionSpans ?? []).map(({ firstIndex, lastIndex }) => ({
-      left: getBoundaryX(firstIndex),
-      width: getBoundaryX(lastIndex + 1) - getBoundaryX(firstIndex),
-    })),
+    cautionBands: (data.cautionRanges ?? []).map(computeBand),
   };
 }

@@ -8,7 +8,11 @@ test.each([
   ["1y", { from: "2026-01-07" }],
   ["2024-03-01..2024-03-31", { from: "2024-02-29", to: "2024-03-31" }],
 ])("the query for %s starts on the day before the range", (range, expected) => {
-  expect(buildHistoryQuery(range, "day", TODAY)).toEqual({ ...expected, group: "day" });
+  expect(buildHistoryQuery(range, "day", TODAY)).toEqual({
+    ...expected,
+    group: "day",
+    include: "unpricedRanges",
+  });
 });
 
 test.each(["all", "1970-01-01..1970-01-31"])(

@@ -20,6 +20,7 @@ export function buildHistoryQuery(
     // A preset ends on the server's today, as Home's total does, even if the device's clock is off.
     to: isPreset(range) ? undefined : to,
     group: grouping,
+    include: "unpricedRanges",
   };
 }
 

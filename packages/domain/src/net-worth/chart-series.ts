@@ -1,10 +1,7 @@
 import type { Grouping } from "../dates/periods.ts";
 import type { PlainDate } from "../dates/plain-date.ts";
 import { type DecimalText, Exact, toText, ZERO } from "../money/decimal.ts";
-import type { HistoryPoint, NetWorthHistory } from "./schemas.ts";
-
-/** Consecutive points whose totals omit the same `codes`. */
-type UnpricedSpan = { firstIndex: number; lastIndex: number; codes: string[] };
+import type { NetWorthHistory, UnpricedRange } from "./schemas.ts";
 
 /** A history in parallel arrays, which take a third of the reply's space in the offline cache. */
 export type NetWorthSeries = Pick<NetWorthHistory, "currency" | "change"> & {
@@ -14,19 +11,13 @@ export type NetWorthSeries = Pick<NetWorthHistory, "currency" | "change"> & {
   totals: DecimalText[];
   /** The exchange-rate part of the change since the previous point. */
   fxParts: DecimalText[];
-  unpricedSpans: UnpricedSpan[];
+  unpricedRanges: UnpricedRange[];
 };
 
-export function buildNetWorthSeries(
-  history: NetWorthHistory,
-  grouping: Grouping,
-  unpricedAtStart: string[],
-): NetWorthSeries {
-  const { currency, change, start } = history;
+export function buildNetWorthSeries(history: NetWorthHistory, grouping: Grouping): NetWorthSeries {
+  const { currency, change, start, unpricedRanges = [] } = history;
   const laterPoints = history.points.filter((point) => point.date !== start?.date);
-  const points = start
-    ? [{ ...start, fx: toText(ZERO), unpriced: unpricedAtStart }, ...laterPoints]
-    : [];
+  const points = start ? [{ ...start, fx: toText(ZERO) }, ...laterPoints] : [];
   return {
     currency,
     change,
@@ -34,7 +25,7 @@ export function buildNetWorthSeries(
     dates: points.map((point) => point.date),
     totals: points.map((point) => point.total),
     fxParts: points.map((point) => point.fx),
-    unpricedSpans: findUnpricedSpans(points),
+    unpricedRanges,
   };
 }
 
@@ -60,18 +51,4 @@ export function summarizePoint(series: NetWorthSeries, index: number): PointSumm
   const [date, total] = [series.dates[index], series.totals[index]];
   if (!startDate || !startTotal || !date || !total) return undefined;
   return { date, total, startDate, changeSinceStart: new Exact(total).minus(startTotal) };
-}
-
-function findUnpricedSpans(points: readonly Pick<HistoryPoint, "unpriced">[]): UnpricedSpan[] {
-  const spans: UnpricedSpan[] = [];
-  points.forEach(({ unpriced }, index) => {
-    if (unpriced.length === 0) return;
-    const lastSpan = spans.at(-1);
-    if (lastSpan?.lastIndex === index - 1 && lastSpan.codes.join() === unpriced.join()) {
-      lastSpan.lastIndex = index;
-    } else {
-      spans.push({ firstIndex: index, lastIndex: index, codes: unpriced });
-    }
-  });
-  return spans;
 }

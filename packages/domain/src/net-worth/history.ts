@@ -3,7 +3,7 @@ import { periodOf } from "../dates/periods.ts";
 import { earlierOf, getNextDate, laterOf, type PlainDate, shiftDays } from "../dates/plain-date.ts";
 import { addExact, type DecimalText, Exact, sumOf, toText } from "../money/decimal.ts";
 import type { RateBook } from "../rates/rate-book.ts";
-import type { HistoryPoint, HistoryQuery, NetWorthHistory } from "./schemas.ts";
+import type { HistoryPoint, HistoryQuery, NetWorthHistory, UnpricedRange } from "./schemas.ts";
 import {
   advanceDay,
   closeWith,
@@ -56,6 +56,7 @@ export function valueHistory(
   let close = closeWith(parseHoldings(heldAtStart), book(first), primary);
   const start = { date: first, total: toText(close.total, decimals) };
   const points: HistoryPoint[] = [];
+  const unpricedRanges: UnpricedRange[] = [];
   let overall = NO_MOVEMENT;
   let sincePoint = NO_MOVEMENT;
 
@@ -70,17 +71,30 @@ export function valueHistory(
       close = day.close;
       sincePoint = addMovements(sincePoint, day.movement);
     }
+    const unpriced = listUnpricedCodes(close);
+    if (unpriced.length > 0) addUnpricedDay(unpricedRanges, date, unpriced);
     const next = getNextDate(date);
     if (date === last || periodOf(next, query.group) !== periodOf(date, query.group)) {
       const total = toText(close.total, decimals);
       const { balance, fx, added } = formatMovement(sincePoint, decimals);
-      points.push({ date, total, balance, fx, added, unpriced: listUnpricedCodes(close) });
+      points.push({ date, total, balance, fx, added, unpriced });
       overall = addMovements(overall, sincePoint);
       sincePoint = NO_MOVEMENT;
     }
     date = next;
   }
-  return { currency: primary, start, change: formatChange(overall, decimals), points };
+  const history = { currency: primary, start, change: formatChange(overall, decimals), points };
+  return query.include === "unpricedRanges" ? { ...history, unpricedRanges } : history;
+}
+
+/** Extends the last of `ranges` if `date` follows it with the same `codes`, or appends a range. */
+function addUnpricedDay(ranges: UnpricedRange[], date: PlainDate, codes: string[]): void {
+  const lastRange = ranges.at(-1);
+  if (lastRange && getNextDate(lastRange.to) === date && lastRange.codes.join() === codes.join()) {
+    lastRange.to = date;
+  } else {
+    ranges.push({ from: date, to: date, codes });
+  }
 }
 
 function addMovements(a: Movement, b: Movement): Movement {

@@ -48,15 +48,26 @@ const historyPointSchema = z.object({
 });
 export type HistoryPoint = z.infer<typeof historyPointSchema>;
 
+/** Consecutive days on which the same held currencies have no rate. */
+const unpricedRangeSchema = z.object({ from: dateValue, to: dateValue, codes: currencyList });
+export type UnpricedRange = z.infer<typeof unpricedRangeSchema>;
+
 const historySchema = z.object({
   currency: currencyField,
   start: z.object({ date: dateValue, total: figure }).nullable(),
   change: z.object({ total: figure, ...parts }),
   points: z.array(historyPointSchema),
+  unpricedRanges: z.array(unpricedRangeSchema).optional(),
 });
 export type NetWorthHistory = z.infer<typeof historySchema>;
 
-export type HistoryQuery = z.infer<typeof periodQuerySchema>;
+const historyQuerySchema = periodQuerySchema.safeExtend({
+  include: z
+    .literal("unpricedRanges")
+    .optional()
+    .meta({ description: "Adds this field to the reply" }),
+});
+export type HistoryQuery = z.infer<typeof historyQuerySchema>;
 
 export const netWorthEndpoints = {
   today: endpoint({
@@ -69,7 +80,7 @@ export const netWorthEndpoints = {
     method: "get",
     path: "/snapshots",
     summary: "The total over a range, each day at its own rates",
-    query: periodQuerySchema,
+    query: historyQuerySchema,
     reply: historySchema,
   }),
 };

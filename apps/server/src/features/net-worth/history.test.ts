@@ -44,6 +44,21 @@ test("each day is valued at its own rate", async () => {
   });
 });
 
+test("unpricedRanges lists the days without a rate between two monthly points", async () => {
+  const user = await server.newUser();
+  const account = await user.addAccount("TON", "0", { openingDate: "2026-01-01" });
+  await user.add("income", account, "5", "2026-03-10");
+  await user.add("expense", account, "5", "2026-03-13");
+  await user.add("income", account, "5", "2026-03-20");
+  await user.add("expense", account, "5", "2026-03-21");
+
+  const history = await user.get("/snapshots?group=month&include=unpricedRanges");
+  expect(history.unpricedRanges).toEqual([
+    { from: "2026-03-10", to: "2026-03-12", codes: ["TON"] },
+    { from: "2026-03-20", to: "2026-03-20", codes: ["TON"] },
+  ]);
+});
+
 test("an opening balance is no gain, and nothing is charted before it", async () => {
   const user = await server.newUser();
   await user.addAccount("EUR", "5000");
