@@ -65,7 +65,6 @@ test("by month, days without a rate between two points are shaded", async ({ pho
 
   await expect(phone.testId("caution-band")).toHaveCount(1);
   await expect(phone.text("TON had no rate on the shaded days")).toBeVisible();
-  await phone.page.screenshot({ path: "/tmp/band.png" });
 });
 
 test("a total in BTC keeps its decimals on the axis", async ({ phone }) => {
