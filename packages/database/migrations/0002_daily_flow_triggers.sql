@@ -41,9 +41,3 @@ END $$;
 --> statement-breakpoint
 CREATE TRIGGER daily_flows_account_deleted BEFORE DELETE ON accounts
   FOR EACH ROW EXECUTE FUNCTION subtract_account_flows();
---> statement-breakpoint
-
-INSERT INTO daily_flows (user_id, currency, date, amount)
-SELECT flows.user_id, currency, date, sum(amount)
-FROM flows JOIN accounts ON accounts.user_id = flows.user_id AND accounts.id = flows.account_id
-GROUP BY flows.user_id, currency, date;
