@@ -41,6 +41,12 @@ describe("Home", () => {
     expect(getTotal()).toHaveTextContent("12,345,678,901,234,567,892.01 EUR");
   });
 
+  test("lists all of 30 accounts", async () => {
+    for (let count = 1; count < 30; count++) await user.addAccount("EUR", "100");
+    await renderApp({ user });
+    expect(screen.getAllByTestId("account")).toHaveLength(30);
+  });
+
   test("the delta opens a sheet with the rate change", async () => {
     await renderApp({ user });
     await pressButton("Exchange rates");

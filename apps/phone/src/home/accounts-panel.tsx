@@ -9,7 +9,7 @@ import type { NetWorth } from "@homesum/domain/net-worth/schemas.ts";
 import { hasRate } from "@homesum/domain/rates/conversion.ts";
 import { router } from "expo-router";
 import { ArrowsDownUpIcon } from "phosphor-react-native/src/icons/ArrowsDownUp";
-import type { ReactNode } from "react";
+import { memo, type ReactNode, useDeferredValue } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { AccountLine } from "../accounts/account-line.tsx";
@@ -17,10 +17,20 @@ import { useAddAccount } from "../accounts/add-account.tsx";
 import { ReorderSheet } from "./reorder-sheet.tsx";
 import { ShareBar } from "./share-bar.tsx";
 
-export function AccountsPanel({ worth }: { worth: NetWorth }): ReactNode {
+/** More rows than a phone's viewport holds. */
+const INITIAL_ROW_COUNT = 12;
+
+/** Memoized, because the screen re-renders whenever a refetch starts or ends. */
+export const AccountsPanel = memo(function AccountsPanel({
+  worth,
+}: {
+  worth: NetWorth;
+}): ReactNode {
   const { t } = useTranslation("home");
   const addAccount = useAddAccount();
   const { accounts, currency } = worth;
+  // The remaining rows mount in a background render, after the first commit.
+  const rowLimit = useDeferredValue(Number.POSITIVE_INFINITY, INITIAL_ROW_COUNT);
   return (
     <>
       {worth.unpriced.length > 0 && <LeftOut worth={worth} />}
@@ -28,7 +38,7 @@ export function AccountsPanel({ worth }: { worth: NetWorth }): ReactNode {
       <View>
         <ShareBar accounts={accounts} />
         <RowsCard>
-          {accounts.map((account) => (
+          {accounts.slice(0, rowLimit).map((account) => (
             <AccountLine
               key={account.id}
               testID="account"
@@ -51,7 +61,7 @@ export function AccountsPanel({ worth }: { worth: NetWorth }): ReactNode {
       )}
     </>
   );
-}
+});
 
 function LeftOut({ worth }: { worth: NetWorth }): ReactNode {
   const { t } = useTranslation("home");
