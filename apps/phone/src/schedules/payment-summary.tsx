@@ -1,31 +1,18 @@
-import { useAccountList } from "@homesum/api-client/accounts.ts";
 import { Figure } from "@homesum/components/figures/figure.tsx";
 import { Column, Row } from "@homesum/components/layout/flow.tsx";
 import { Tile } from "@homesum/components/layout/tile.tsx";
 import { Caption, Words } from "@homesum/components/text/words.tsx";
 import { Exact } from "@homesum/domain/money/decimal.ts";
-import type { Frequency, Template } from "@homesum/domain/schedules/schemas.ts";
+import type { Frequency } from "@homesum/domain/schedules/schemas.ts";
 import { ArrowsLeftRightIcon } from "phosphor-react-native/src/icons/ArrowsLeftRight";
 import { RepeatIcon } from "phosphor-react-native/src/icons/Repeat";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { useCategoriesById } from "../categories/categories-by-id.ts";
-
-/** The fields that a schedule's template and a subscription candidate have in common. */
-export type Payment = Pick<Template, "type" | "amount" | "note" | "categoryId" | "toAccountId">;
-
-/** Returns the note, falling back to the category's name, the destination account and the type. */
-export function usePaymentTitle({ type, note, categoryId, toAccountId }: Payment): string {
-  const { t } = useTranslation(["schedules", "transactionForm"]);
-  const categories = useCategoriesById();
-  const destination = useAccountList().data?.find(({ id }) => id === toAccountId);
-  if (note) return note;
-  if (destination) return t("transferTo", { name: destination.name });
-  return (categoryId && categories.get(categoryId)?.name) ?? t(`transactionForm:types.${type}`);
-}
+import type { Payment, PaymentDescription } from "./describe-payment.ts";
 
 type PaymentSummaryProps = {
   payment: Payment;
+  description: PaymentDescription;
   currency: string;
   frequency: Frequency;
   statusText: string;
@@ -33,15 +20,14 @@ type PaymentSummaryProps = {
 
 export function PaymentSummary({
   payment,
+  description,
   currency,
   frequency,
   statusText,
 }: PaymentSummaryProps): ReactNode {
   const { t } = useTranslation("schedules");
-  const { type, amount, categoryId } = payment;
-  const categories = useCategoriesById();
-  const category = categoryId ? categories.get(categoryId) : undefined;
-  const title = usePaymentTitle(payment);
+  const { type, amount } = payment;
+  const { title, category } = description;
   return (
     <Row gap={12} style={{ paddingVertical: 10 }}>
       {category ? (

@@ -11,12 +11,23 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { toastFailure } from "../shell/failure-words.ts";
-import { PaymentSummary, usePaymentTitle } from "./payment-summary.tsx";
-import { useScheduleLimit } from "./schedule-limit.ts";
+import type { DescribePayment } from "./describe-payment.ts";
+import { PaymentSummary } from "./payment-summary.tsx";
 
-export function ScheduleRow({ schedule }: { schedule: Schedule }): ReactNode {
+type ScheduleRowProps = {
+  schedule: Schedule;
+  describePayment: DescribePayment;
+  ensureScheduleAllowed: () => Promise<boolean>;
+};
+
+export function ScheduleRow({
+  schedule,
+  describePayment,
+  ensureScheduleAllowed,
+}: ScheduleRowProps): ReactNode {
   const { t } = useTranslation("schedules");
   const { id, template, currency, frequency, status, due, waiting } = schedule;
+  const description = describePayment(template);
   const date = writeDate(schedule.nextDate);
   // `nextDate` is not advanced while a schedule is paused.
   const statusText =
@@ -27,13 +38,19 @@ export function ScheduleRow({ schedule }: { schedule: Schedule }): ReactNode {
         <Touchable onPress={() => router.navigate(`/schedules/${id}`)} style={{ flex: 1 }}>
           <PaymentSummary
             payment={template}
+            description={description}
             currency={currency}
             frequency={frequency}
             statusText={statusText}
           />
         </Touchable>
         {/* The key keeps a recycled row from inheriting another schedule's pending update. */}
-        <PauseSwitch key={id} schedule={schedule} />
+        <PauseSwitch
+          key={id}
+          schedule={schedule}
+          title={description.title}
+          ensureScheduleAllowed={ensureScheduleAllowed}
+        />
       </Row>
       {waiting && (
         <Notice kind="caution">
@@ -44,10 +61,10 @@ export function ScheduleRow({ schedule }: { schedule: Schedule }): ReactNode {
   );
 }
 
-function PauseSwitch({ schedule }: { schedule: Schedule }): ReactNode {
+type PauseSwitchProps = Omit<ScheduleRowProps, "describePayment"> & { title: string };
+
+function PauseSwitch({ schedule, title, ensureScheduleAllowed }: PauseSwitchProps): ReactNode {
   const { t } = useTranslation("schedules");
-  const title = usePaymentTitle(schedule.template);
-  const ensureScheduleAllowed = useScheduleLimit();
   const updateMutation = useUpdateSchedule();
   const status = updateMutation.isPending ? updateMutation.variables.body.status : schedule.status;
 

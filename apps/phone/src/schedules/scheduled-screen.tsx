@@ -15,9 +15,9 @@ import { View } from "react-native";
 import { Loaded } from "../shell/loaded.tsx";
 import { useRefresh } from "../shell/refresh.ts";
 import { SectionTabs } from "../shell/section-tabs.tsx";
+import { useDescribePayment } from "./describe-payment.ts";
 import { DueCard } from "./due-card.tsx";
-import { usePaymentTitle } from "./payment-summary.tsx";
-import { useAddSchedule } from "./schedule-limit.ts";
+import { useAddSchedule, useScheduleLimit } from "./schedule-limit.ts";
 import { ScheduleRow } from "./schedule-row.tsx";
 
 export function ScheduledScreen(): ReactNode {
@@ -25,6 +25,8 @@ export function ScheduledScreen(): ReactNode {
   const schedulesQuery = useScheduleList();
   const schedules = schedulesQuery.data ?? [];
   const addSchedule = useAddSchedule("payment");
+  const describePayment = useDescribePayment();
+  const ensureScheduleAllowed = useScheduleLimit();
   const frame = {
     bar: <SectionTabs tab="planning" current="scheduled" />,
     onRefresh: useRefresh(),
@@ -56,7 +58,11 @@ export function ScheduledScreen(): ReactNode {
       keyExtractor={({ id }) => id}
       renderRow={(schedule, index) => (
         <CardSlice first={index === 0} last={index === schedules.length - 1}>
-          <ScheduleRow schedule={schedule} />
+          <ScheduleRow
+            schedule={schedule}
+            describePayment={describePayment}
+            ensureScheduleAllowed={ensureScheduleAllowed}
+          />
         </CardSlice>
       )}
     >
@@ -71,7 +77,8 @@ export function ScheduledScreen(): ReactNode {
 function NextPayment({ schedule }: { schedule: Schedule }): ReactNode {
   const { t } = useTranslation("schedules");
   const { template, currency, nextDate } = schedule;
-  const title = usePaymentTitle(template);
+  const describePayment = useDescribePayment();
+  const { title } = describePayment(template);
   return (
     <>
       <Words variant="overline" tone="secondary">

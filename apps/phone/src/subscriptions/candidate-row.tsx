@@ -8,16 +8,25 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useEnableAlerts } from "../alerts/enable-alerts.ts";
-import { type Payment, PaymentSummary, usePaymentTitle } from "../schedules/payment-summary.tsx";
-import { useScheduleLimit } from "../schedules/schedule-limit.ts";
+import type { DescribePayment, Payment } from "../schedules/describe-payment.ts";
+import { PaymentSummary } from "../schedules/payment-summary.tsx";
 import { toastFailure } from "../shell/failure-words.ts";
 
-export function CandidateRow({ candidate }: { candidate: SubscriptionCandidate }): ReactNode {
+type CandidateRowProps = {
+  candidate: SubscriptionCandidate;
+  describePayment: DescribePayment;
+  ensureScheduleAllowed: () => Promise<boolean>;
+};
+
+export function CandidateRow({
+  candidate,
+  describePayment,
+  ensureScheduleAllowed,
+}: CandidateRowProps): ReactNode {
   const { t } = useTranslation("subscriptions", { keyPrefix: "candidate" });
   const { id, currency, frequency, lastDate } = candidate;
   const payment: Payment = { ...candidate, type: "expense", toAccountId: null };
-  const title = usePaymentTitle(payment);
-  const ensureScheduleAllowed = useScheduleLimit();
+  const description = describePayment(payment);
   const enableAlerts = useEnableAlerts();
   const trackMutation = useTrackCandidate();
   const dismissMutation = useDismissCandidate();
@@ -38,6 +47,7 @@ export function CandidateRow({ candidate }: { candidate: SubscriptionCandidate }
     <View testID="candidate" style={{ paddingBottom: 14 }}>
       <PaymentSummary
         payment={payment}
+        description={description}
         currency={currency}
         frequency={frequency}
         statusText={t("lastCharge", { date: writeDate(lastDate) })}
@@ -46,7 +56,7 @@ export function CandidateRow({ candidate }: { candidate: SubscriptionCandidate }
         <ActionButton
           compact
           label={t("track")}
-          aria-label={`${t("track")}: ${title}`}
+          aria-label={`${t("track")}: ${description.title}`}
           busy={trackMutation.isPending}
           onPress={() => trackCandidate().catch(toastFailure)}
           style={{ flexGrow: 1 }}
@@ -55,7 +65,7 @@ export function CandidateRow({ candidate }: { candidate: SubscriptionCandidate }
           compact
           look="soft"
           label={t("dismiss")}
-          aria-label={`${t("dismiss")}: ${title}`}
+          aria-label={`${t("dismiss")}: ${description.title}`}
           busy={dismissMutation.isPending}
           onPress={() => dismissCandidate().catch(toastFailure)}
           style={{ flexGrow: 1 }}

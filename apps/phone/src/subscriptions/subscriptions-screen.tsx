@@ -23,8 +23,9 @@ import { RepeatIcon } from "phosphor-react-native/src/icons/Repeat";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { useDescribePayment } from "../schedules/describe-payment.ts";
 import { DueCard } from "../schedules/due-card.tsx";
-import { useAddSchedule } from "../schedules/schedule-limit.ts";
+import { useAddSchedule, useScheduleLimit } from "../schedules/schedule-limit.ts";
 import { ScheduleRow } from "../schedules/schedule-row.tsx";
 import { Pending } from "../shell/loaded.tsx";
 import { useRefresh } from "../shell/refresh.ts";
@@ -40,6 +41,8 @@ export function SubscriptionsScreen(): ReactNode {
   const { data: candidates, error: candidatesError } = useSubscriptionCandidates();
   const allSchedules = useScheduleList().data ?? [];
   const addSubscription = useAddSchedule("subscription");
+  const describePayment = useDescribePayment();
+  const ensureScheduleAllowed = useScheduleLimit();
   const frame = {
     bar: <SectionTabs tab="planning" current="subscriptions" />,
     onRefresh: useRefresh(),
@@ -68,7 +71,12 @@ export function SubscriptionsScreen(): ReactNode {
   const renderRow = (item: ListItem): ReactNode =>
     isCandidate(item) ? (
       <CardSlice first={item === candidates[0]} last={item === candidates.at(-1)}>
-        <CandidateRow key={item.id} candidate={item} />
+        <CandidateRow
+          key={item.id}
+          candidate={item}
+          describePayment={describePayment}
+          ensureScheduleAllowed={ensureScheduleAllowed}
+        />
       </CardSlice>
     ) : (
       <>
@@ -78,7 +86,11 @@ export function SubscriptionsScreen(): ReactNode {
           </View>
         )}
         <CardSlice first={item === tracked[0]} last={item === tracked.at(-1)}>
-          <ScheduleRow schedule={item} />
+          <ScheduleRow
+            schedule={item}
+            describePayment={describePayment}
+            ensureScheduleAllowed={ensureScheduleAllowed}
+          />
         </CardSlice>
       </>
     );
