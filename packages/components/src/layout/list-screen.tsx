@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps } from "@shopify/flash-list";
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useDeferredValue, useState } from "react";
 import { View } from "react-native";
 import { useColors } from "../theme/colors.ts";
 import { GUTTER } from "../theme/metrics.ts";
@@ -23,6 +23,8 @@ type ListScreenProps<Item> = ScreenParts &
 const INSET = { paddingHorizontal: GUTTER };
 const PREFETCH_VIEWPORT_COUNT = 2;
 const HEADER_TITLE_HEIGHT = 48;
+/** FlashList's default on iOS and Android, in points. */
+const DRAW_DISTANCE = 250;
 
 /** A `Screen` whose panel ends in a list of any length. */
 export function ListScreen<Item>({
@@ -37,6 +39,8 @@ export function ListScreen<Item>({
   ...list
 }: ListScreenProps<Item>): ReactNode {
   const [isHeaderScrolled, setHeaderScrolled] = useState(false);
+  // Rows outside the viewport mount in a background render, after the first commit.
+  const drawDistance = useDeferredValue(DRAW_DISTANCE, 0);
   return (
     <ScreenFrame
       bar={<HeaderScrolledContext value={isHeaderScrolled}>{bar}</HeaderScrolledContext>}
@@ -45,6 +49,7 @@ export function ListScreen<Item>({
       <FlashList
         key={scrollResetKey}
         {...list}
+        drawDistance={drawDistance}
         onEndReachedThreshold={PREFETCH_VIEWPORT_COUNT}
         onScroll={({ nativeEvent }) =>
           setHeaderScrolled(nativeEvent.contentOffset.y > HEADER_TITLE_HEIGHT)
