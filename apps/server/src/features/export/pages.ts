@@ -2,7 +2,8 @@ import { and, eq, getTableColumns, type SQL, sql } from "drizzle-orm";
 import type { AnyPgColumn, PgTable } from "drizzle-orm/pg-core";
 import type { Scope } from "../../scope.ts";
 
-const ROWS_A_PAGE = 500;
+/** Keeps a page's JSON under 128 KB. V8 allocates longer strings in a rarely collected space. */
+const PAGE_ROW_COUNT = 250;
 
 export type OwnedTable = PgTable & { userId: AnyPgColumn };
 export type FieldOf<Table extends OwnedTable> = keyof Table["$inferSelect"] & string;
@@ -21,9 +22,9 @@ export async function* readPages<Table extends OwnedTable>(
       .from<PgTable>(table)
       .where(and(eq(table.userId, userId), isUnread))
       .orderBy(...key)
-      .limit(ROWS_A_PAGE);
+      .limit(PAGE_ROW_COUNT);
     if (page.length > 0) yield page;
-    const last = page[ROWS_A_PAGE - 1];
+    const last = page[PAGE_ROW_COUNT - 1];
     if (!last) return;
     isUnread = sql`${key} > ${order.map((field) => last[field])}`;
   }
