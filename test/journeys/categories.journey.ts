@@ -90,6 +90,8 @@ test("the picker lists the most used categories first, and the rest alphabetical
 }) => {
   const { id: categoryId } = await user.addCategory("Trains", await findCategory("Travel"));
   await user.add("expense", await user.addAccount("EUR"), "9", TODAY, { categoryId });
+  // Ranks before launch, because FlashList repositions rows without changing their DOM order.
+  await user.post("/catch-up");
   await phone.open(user, "/transactions/new");
   await phone.tap(/^Category:/);
   await expect(phone.role("radio")).toContainText([

@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { useColors } from "../theme/colors.ts";
 import { GUTTER } from "../theme/metrics.ts";
 import { Column } from "./flow.tsx";
+import { ListCell } from "./list-cell.tsx";
 import { Masthead, ScreenFrame, type ScreenParts, usePullToRefresh } from "./screen-frame.tsx";
 import { HeaderScrolledContext } from "./top-bar.tsx";
 
@@ -49,6 +50,7 @@ export function ListScreen<Item>({
       <FlashList
         key={scrollResetKey}
         {...list}
+        CellRendererComponent={ListCell}
         drawDistance={drawDistance}
         onEndReachedThreshold={PREFETCH_VIEWPORT_COUNT}
         onScroll={({ nativeEvent }) =>
