@@ -77,6 +77,8 @@ test("a cached total keeps its currency code until the new primary's total loads
   phone,
 }) => {
   await phone.page.route("**/api/snapshots*", (route) => route.fulfill({ status: 502 }));
+  // A request that was already in flight would return the total in the new currency.
+  await phone.page.waitForLoadState("networkidle");
   await user.patch("/profile", { primaryCurrency: "USD" });
   await phone.returnAt(`${TODAY}T12:05:00Z`);
   await phone.restart({ whenCached: '"primaryCurrency":"USD"' });
