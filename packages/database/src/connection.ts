@@ -15,6 +15,8 @@ export function openDatabase(url: string, connections = 10): Database {
   const client = postgres(url, {
     max: connections,
     connect_timeout: 5,
+    // Seconds between reconnection attempts. The default grows to 20, which prolongs a short outage.
+    backoff: 0.5,
     onnotice: () => {},
     // Dates travel as text, so their spelling must not follow the server's locale.
     connection: { DateStyle: "ISO", TimeZone: "UTC" },
