@@ -2,19 +2,19 @@ import { shiftDays, utcDateOf } from "@homesum/domain/dates/plain-date.ts";
 import { dailyJob } from "@homesum/server/features/catch-up/daily-job.ts";
 import { beforeEach, expect, test } from "vitest";
 import { startTestServer } from "../support/test-server.ts";
-import { startServerProcess, terminateConnections } from "./server-process.ts";
+import { startDatabaseProxy, terminateConnections } from "./database-faults.ts";
+import { POLL_OPTIONS, startServerProcess } from "./server-process.ts";
 
 const USER_COUNT = 5;
 const DUE_OCCURRENCE_COUNT = 3;
-const POLL_OPTIONS = { timeout: 40_000, interval: 100 };
 
 let testServer;
 let users;
-beforeEach(async () => {
+beforeEach(async ({ onTestFinished }) => {
   testServer = await startTestServer();
+  onTestFinished(testServer.stop);
   testServer.setNow(Date.now());
   users = await Promise.all(Array.from({ length: USER_COUNT }, createUserWithDueSchedule));
-  return () => testServer.stop();
 });
 
 async function createUserWithDueSchedule() {
@@ -32,10 +32,10 @@ async function createUserWithDueSchedule() {
  * Starts a server whose daily job blocks on a table lock after inserting its postings and before
  * committing them. Calls `injectFault` at that point, then releases the lock.
  */
-function interruptDailyJob(injectFault) {
+function interruptDailyJob(injectFault, databaseUrl) {
   return testServer.sql.begin(async (sql) => {
     await sql`lock table daily_snapshots in exclusive mode`;
-    const serverProcess = await startServerProcess(testServer);
+    const serverProcess = await startServerProcess(testServer, databaseUrl);
     const findBlockedLocks = () => sql`
       select from pg_locks where not granted and pg_backend_pid() = any(pg_blocking_pids(pid))`;
     await expect.poll(findBlockedLocks, POLL_OPTIONS).not.toHaveLength(0);
@@ -67,6 +67,21 @@ test("a restarted server completes the daily job of a killed one", async () => {
 
 test("a server completes its daily job after its connections drop", async () => {
   await interruptDailyJob(terminateConnections);
+
+  await triggerRetry();
+  await expectEachOccurrencePostedOnce();
+});
+
+test("a server completes its daily job after a database outage", async () => {
+  const proxy = await startDatabaseProxy(testServer);
+  await interruptDailyJob(async ({ serverProcess }) => {
+    proxy.startOutage();
+    // Logged when the job queue fails to store the result of the interrupted job.
+    await expect
+      .poll(() => serverProcess.logMessages, POLL_OPTIONS)
+      .toContain("unhandled rejection");
+    proxy.endOutage();
+  }, proxy.url);
 
   await triggerRetry();
   await expectEachOccurrencePostedOnce();

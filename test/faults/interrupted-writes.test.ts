@@ -2,7 +2,8 @@ import { randomUUID } from "node:crypto";
 import { beforeEach, expect, test } from "vitest";
 import { apiUser, httpSender } from "../support/api-user.ts";
 import { startTestServer } from "../support/test-server.ts";
-import { startServerProcess, terminateConnections } from "./server-process.ts";
+import { terminateConnections } from "./database-faults.ts";
+import { startServerProcess } from "./server-process.ts";
 
 const TRANSFER_COUNT = 120;
 const WRITER_COUNT = 6;
@@ -11,8 +12,9 @@ const ACKNOWLEDGED_BEFORE_FAULT = 30;
 let testServer;
 let user;
 let transfers;
-beforeEach(async () => {
+beforeEach(async ({ onTestFinished }) => {
   testServer = await startTestServer();
+  onTestFinished(testServer.stop);
   testServer.setNow(Date.now());
   user = await testServer.newUser();
   const source = await user.addAccount("EUR", String(TRANSFER_COUNT));
@@ -26,7 +28,6 @@ beforeEach(async () => {
     toAmount: "1",
     date: source.openingDate,
   }));
-  return () => testServer.stop();
 });
 
 const connectClient = (serverProcess) => apiUser(httpSender(serverProcess.url, user.token));

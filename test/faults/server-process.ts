@@ -3,15 +3,19 @@ import { once } from "node:events";
 import { createInterface } from "node:readline";
 import { onTestFinished } from "vitest";
 
+export const POLL_OPTIONS = { timeout: 40_000, interval: 100 };
+
 /** Starts the production entry point as a child process on the database of `testServer`. */
-export async function startServerProcess(testServer) {
-  const { DATABASE_URL, AUTH_SECRET } = testServer.runtime.settings;
+export async function startServerProcess(
+  testServer,
+  databaseUrl = testServer.runtime.settings.DATABASE_URL,
+) {
   const child = spawn(process.execPath, ["--import", "tsx", "apps/server/src/main.ts"], {
     stdio: ["ignore", "pipe", "inherit"],
     env: {
       ...process.env,
-      DATABASE_URL,
-      AUTH_SECRET,
+      DATABASE_URL: databaseUrl,
+      AUTH_SECRET: testServer.runtime.settings.AUTH_SECRET,
       PORT: "0",
       // Required in production. These tests send no mail, so it is never connected to.
       SMTP_URL: "smtp://127.0.0.1",
@@ -26,19 +30,14 @@ export async function startServerProcess(testServer) {
   }
   onTestFinished(kill);
 
+  const logMessages = [];
   const url = await new Promise((resolve, reject) => {
     createInterface(child.stdout).on("line", (line) => {
       const logEntry = JSON.parse(line);
+      logMessages.push(logEntry.msg);
       if (logEntry.msg === "listening") resolve(logEntry.url);
     });
     exited.then(([exitCode]) => reject(new Error(`Server process exited with code ${exitCode}`)));
   });
-  return { url, kill };
-}
-
-/** Terminates every connection to the current database except the one that `sql` runs on. */
-export async function terminateConnections({ sql }) {
-  await sql`
-    select pg_terminate_backend(pid) from pg_stat_activity
-    where datname = current_database() and pid <> pg_backend_pid()`;
+  return { url, kill, logMessages };
 }

@@ -9,6 +9,9 @@ export type RunningServer = { url: string; runtime: Runtime; stop: () => Promise
 /** Serves the API and works off jobs, on a migrated database. `stop` lets both finish first. */
 export async function startServer(settings: Settings, services: Services): Promise<RunningServer> {
   const runtime = newRuntime(settings, services);
+  // graphile-worker does not await the query that stores a job's result. In a database outage that
+  // query rejects, and Node would exit. The job's next cron run repeats its work.
+  process.on("unhandledRejection", (err) => runtime.log.error({ err }, "unhandled rejection"));
   const queue = await startJobQueue(runtime, jobs);
   const http = await listen(runtime).catch(async (error: Error) => {
     await queue.stop();
