@@ -26,6 +26,13 @@ function runAt(now) {
   return dailyJob.run(server.runtime, {}, {});
 }
 
+async function waitForDailyJobAt(users, expectedInstant) {
+  const userIds = users.map(({ id }) => id);
+  const findPendingProfiles = () => server.sql`
+    select id from profiles where id in ${server.sql(userIds)} and daily_job_at <> ${expectedInstant}`;
+  await expect.poll(findPendingProfiles, { timeout: 40_000 }).toHaveLength(0);
+}
+
 test.each([
   ["Pacific/Pago_Pago", "2027-01-08T00:00-11:00", "2027-01-09T00:00-11:00"],
   ["Asia/Kathmandu", "2027-01-08T00:00+05:45", "2027-01-09T00:00+05:45"],
@@ -72,20 +79,37 @@ test("one user's failure is logged and retried, and holds up nobody", async () =
   expect([await postedDates(failing), await postedDates(other)]).toEqual([[TODAY], [TODAY]]);
 });
 
+test("a run skips a locked profile, and the next run processes it", async () => {
+  const user = await userPayingDaily(TODAY);
+  await server.sql.begin(async (sql) => {
+    await sql`select from profiles where id = ${user.id} for no key update`;
+    await runAt("2027-01-07T12:00Z");
+  });
+  expect(await postedDates(user)).toEqual([]);
+
+  await runAt("2027-01-07T12:01Z");
+  expect(await postedDates(user)).toEqual([TODAY]);
+});
+
 test("two servers that start after downtime, raced by two devices a user, post everything once", async () => {
   const users = await Promise.all(Array.from({ length: 120 }, () => userPayingDaily(YESTERDAY)));
   server.setNow("2027-01-10T12:00Z");
-  const startServer = async () => {
+  const startQueue = async () => {
     const queue = await startJobQueue(server.runtime, [{ ...dailyJob, cron: undefined }]);
     onTestFinished(() => queue.stop());
+    return queue;
   };
-  await Promise.all([startServer(), startServer()]);
-  for (const user of users.slice(0, 15))
+  const [queue] = await Promise.all([startQueue(), startQueue()]);
+  const racingUserCount = 15;
+  for (const user of users.slice(0, racingUserCount))
     await Promise.all([user.post("/catch-up"), user.post("/catch-up")]);
 
-  const waiting = () =>
-    server.sql`select id from profiles where daily_job_at <> '2027-01-11T00:00Z'`;
-  await expect.poll(waiting, { timeout: 40_000 }).toHaveLength(0);
+  const nextMidnight = "2027-01-11T00:00Z";
+  await waitForDailyJobAt(users.slice(racingUserCount), nextMidnight);
+  // Replaces the next cron tick, which claims any profile that a racing request had locked.
+  await queue.addJob(dailyJob.name, {});
+  await waitForDailyJobAt(users, nextMidnight);
+
   const counts = await server.sql`
     select (select count(*)::int from transactions where user_id = profiles.id) as posted,
       (select count(*)::int from daily_snapshots where user_id = profiles.id) as snapshots
