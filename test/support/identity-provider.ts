@@ -1,7 +1,8 @@
-import { createHash, generateKeyPairSync, randomUUID } from "node:crypto";
+import { createHash, generateKeyPair, randomUUID } from "node:crypto";
 import { once } from "node:events";
 import { createServer } from "node:http";
 import { text } from "node:stream/consumers";
+import { promisify } from "node:util";
 import { connectIdentityProviders } from "@homesum/server/services/identity-providers.ts";
 import { productionSettingsSchema, readSettings } from "@homesum/server/settings.ts";
 import { SignJWT } from "jose";
@@ -14,17 +15,18 @@ const USUAL_CLAIMS = {
   google: { iss: "https://accounts.google.com", aud: "ios-client" },
 };
 
-export function newSigningKey() {
-  return { kid: randomUUID(), ...generateKeyPairSync("rsa", { modulusLength: 2048 }) };
+// Node 20 deadlocks if a garbage collection runs during the export of a `generateKeyPairSync` key.
+const generateKeyPairAsync = promisify(generateKeyPair);
+
+export async function createSigningKey() {
+  const keyPair = await generateKeyPairAsync("rsa", { modulusLength: 2048 });
+  return { kid: randomUUID(), ...keyPair };
 }
 
-/** Plays Apple and Google on loopback for a file's server: their keys, and Apple's REST API. */
+/** Serves Apple's and Google's key sets and Apple's REST API on loopback, for `server`. */
 export function identityProviderFor(server) {
-  const clientKey = generateKeyPairSync("ec", { namedCurve: "P-256" });
+  let clientKey;
   const provider = {
-    key: newSigningKey(),
-    clientPublicKey: clientKey.publicKey,
-
     /** The body that the app would send. */
     async proof(name, claims = {}, key = provider.key) {
       const nonce = randomUUID();
@@ -55,7 +57,12 @@ export function identityProviderFor(server) {
     else response.end(JSON.stringify(replies[request.url]));
   });
 
-  beforeAll(() => once(http.listen(0, "127.0.0.1"), "listening"));
+  beforeAll(async () => {
+    clientKey = await generateKeyPairAsync("ec", { namedCurve: "P-256" });
+    provider.clientPublicKey = clientKey.publicKey;
+    provider.key = await createSigningKey();
+    await once(http.listen(0, "127.0.0.1"), "listening");
+  });
   beforeEach(() => {
     Object.assign(provider, { posts: [], brokenPath: null });
     const url = `http://127.0.0.1:${http.address().port}`;

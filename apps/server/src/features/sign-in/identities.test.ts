@@ -1,6 +1,6 @@
 import { randomBytes, randomUUID } from "node:crypto";
 import { httpSender } from "@homesum/test/support/api-user.ts";
-import { identityProviderFor, newSigningKey } from "@homesum/test/support/identity-provider.ts";
+import { createSigningKey, identityProviderFor } from "@homesum/test/support/identity-provider.ts";
 import { codeIn } from "@homesum/test/support/mail-server.ts";
 import { serverForFile } from "@homesum/test/support/server-for-file.ts";
 import { NOON } from "@homesum/test/support/test-server.ts";
@@ -50,7 +50,7 @@ describe.each(["apple", "google"])("%s", (name) => {
   test("a token that the provider did not sign is refused", async () => {
     const { kid } = provider.key;
     for (const key of [
-      { ...newSigningKey(), kid },
+      { ...(await createSigningKey()), kid },
       { kid, alg: "HS256", privateKey: randomBytes(32) },
     ])
       expect(outcome(await signIn(name, {}, key))).toEqual(REFUSED);
@@ -69,7 +69,7 @@ describe.each(["apple", "google"])("%s", (name) => {
   test("a rotated key is fetched, and the retired one stops working", async () => {
     expect((await signIn(name)).status).toBe(200);
     const retired = provider.key;
-    provider.key = newSigningKey();
+    provider.key = await createSigningKey();
     // The key set is fetched at most every 30 seconds.
     vi.setSystemTime(Date.now() + 31_000);
     onTestFinished(() => vi.useRealTimers());
