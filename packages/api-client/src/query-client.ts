@@ -16,6 +16,9 @@ export function newQueryClient(): QueryClient {
       mutations: { networkMode: "always" },
     },
     mutationCache: new MutationCache({
+      onSuccess() {
+        void retryFailedQueries(client);
+      },
       onSettled() {
         // Any mutation can affect any query, and one that timed out may have been committed.
         void rereadAfterWrite(client);
@@ -30,4 +33,14 @@ async function rereadAfterWrite(client: QueryClient): Promise<void> {
   // A first read that is under way would otherwise pass for fresh, with what it saw before the write.
   await client.cancelQueries(touched);
   await client.invalidateQueries(touched);
+}
+
+/** A successful write ends an outage. This covers the queries that `rereadAfterWrite` skips. */
+function retryFailedQueries(client: QueryClient): Promise<void> {
+  return client.refetchQueries({
+    type: "active",
+    // The catch-up query runs a mutation, so it must not be restarted while it is fetching.
+    fetchStatus: "idle",
+    predicate: ({ meta, state }) => meta?.outlivesWrites === true && state.status === "error",
+  });
 }
