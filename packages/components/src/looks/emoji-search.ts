@@ -10,20 +10,25 @@ let index: (NamedEmoji & { toneEnabled: boolean; words: string })[] | undefined;
 
 const isEmoji = (text: string): boolean => emojiField.safeParse(text).success;
 
-/** An emoji that is typed in is found as it stands, so that one newer than the list works too. */
+/** Applied to both the index and the query, so that `t-shirt` and `t shirt` are equal. */
+function normalizeWords(text: string): string {
+  return foldForSearch(text).replace(/[-_:'’]/g, " ");
+}
+
+/** If `text` is itself an emoji it is returned as is, which covers those newer than the index. */
 export function searchEmoji(text: string, tone: string): NamedEmoji[] {
-  const typed = text.trim();
-  if (isEmoji(typed)) return [{ emoji: typed, name: typed }];
+  const query = text.trim();
+  if (isEmoji(query)) return [{ emoji: query, name: query }];
 
   index ??= emojisByCategory
     .flatMap(({ data }) => data)
     .map((entry) => ({
       ...entry,
-      words: foldForSearch(` ${entry.name} ${entry.keywords?.join(" ")}`).replace(/[_-]/g, " "),
+      words: normalizeWords(` ${entry.name} ${entry.keywords?.join(" ")}`),
     }));
-  const wanted = foldForSearch(typed).split(/\s+/);
+  const queryWords = normalizeWords(query).split(/\s+/);
   return index
-    .filter(({ words }) => wanted.every((word) => words.includes(` ${word}`)))
+    .filter(({ words }) => queryWords.every((word) => words.includes(` ${word}`)))
     .map(({ emoji, name, toneEnabled }) => ({
       name,
       emoji: toneEnabled && tone ? inTone(emoji, tone) : emoji,
