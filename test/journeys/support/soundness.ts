@@ -33,6 +33,11 @@ export async function expectSound({ page }, name) {
   await page.evaluate(scaleText, 1);
 }
 
+/** Scales the text that is rendered now to the largest system size. */
+export function applyLargestTextSize({ page }) {
+  return page.evaluate(scaleText, LARGEST_TEXT);
+}
+
 async function seriousFindings(page) {
   const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
   return violations

@@ -1,10 +1,11 @@
 import { useGoalList } from "@homesum/api-client/goals.ts";
 import { useFigureText } from "@homesum/components/figures/figure-text.ts";
-import { Words } from "@homesum/components/text/words.tsx";
+import { FittedFigureText } from "@homesum/components/figures/fitted-figure-text.tsx";
 import type { Goal } from "@homesum/domain/goals/schemas.ts";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { GoalCard } from "./goal-card.tsx";
+import { GOAL_HEADING_INSET } from "./goal-progress.tsx";
 
 export function useAccountGoal(accountId: string): Goal | undefined {
   return useGoalList().data?.find((goal) => goal.accountId === accountId);
@@ -20,7 +21,11 @@ export function AccountGoal({ accountId }: { accountId: string }): ReactNode {
   return (
     <GoalCard
       goal={goal}
-      heading={<Words variant="figure">{t("titleWithTarget", { target })}</Words>}
+      heading={
+        <FittedFigureText variant="figure" inset={GOAL_HEADING_INSET}>
+          {t("titleWithTarget", { target })}
+        </FittedFigureText>
+      }
     />
   );
 }

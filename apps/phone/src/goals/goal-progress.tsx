@@ -1,14 +1,20 @@
 import { ProgressBar } from "@homesum/components/feedback/progress-bar.tsx";
 import { useFigureText } from "@homesum/components/figures/figure-text.ts";
+import { FittedCaption } from "@homesum/components/figures/fitted-figure-text.tsx";
 import { Column, Row } from "@homesum/components/layout/flow.tsx";
 import { Glyph } from "@homesum/components/text/glyph.tsx";
-import { Caption, Words } from "@homesum/components/text/words.tsx";
+import { Words } from "@homesum/components/text/words.tsx";
 import { writeDate } from "@homesum/domain/dates/plain-date.ts";
 import type { Goal, GoalStanding } from "@homesum/domain/goals/schemas.ts";
 import { CheckCircleIcon } from "phosphor-react-native/src/icons/CheckCircle";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+
+const MAX_PERCENT_SCALE = 1.4;
+
+/** The screen gutters, card padding and `100%` at `MAX_PERCENT_SCALE` around `heading`. */
+export const GOAL_HEADING_INSET = 128;
 
 /** Satisfied by a stored goal and by the editor's unsaved values. */
 type GoalSummary = GoalStanding & Pick<Goal, "account" | "deadline">;
@@ -21,7 +27,9 @@ export function GoalProgress({ goal, heading }: GoalProgressProps): ReactNode {
     <Column gap={8} testID="goal">
       <Row>
         <View style={{ flex: 1 }}>{heading}</View>
-        <Words variant="figure">{t("percent", { percent: goal.percent })}</Words>
+        <Words variant="figure" mostGrowth={MAX_PERCENT_SCALE}>
+          {t("percent", { percent: goal.percent })}
+        </Words>
       </Row>
       <ProgressBar label={t("progress")} percent={goal.percent} color={goal.account.color} />
       <GoalStatus goal={goal} />
@@ -44,7 +52,8 @@ function GoalStatus({ goal }: { goal: GoalSummary }): ReactNode {
     );
   }
   const remaining = figureText.amount(goal.remaining, account.currency);
-  if (!deadline || !monthlyNeed) return <Caption>{t("remaining", { amount: remaining })}</Caption>;
+  if (!deadline || !monthlyNeed)
+    return <FittedCaption>{t("remaining", { amount: remaining })}</FittedCaption>;
 
   const date = writeDate(deadline);
   if (goal.deadlinePassed) {
@@ -53,10 +62,10 @@ function GoalStatus({ goal }: { goal: GoalSummary }): ReactNode {
         <Words variant="control" tone="loss">
           {t("deadlinePassed")}
         </Words>
-        <Caption>{t("overdue", { amount: remaining, date })}</Caption>
+        <FittedCaption>{t("overdue", { amount: remaining, date })}</FittedCaption>
       </Row>
     );
   }
   const amount = figureText.amount(monthlyNeed, account.currency);
-  return <Caption>{t("monthlyNeed", { amount, date })}</Caption>;
+  return <FittedCaption>{t("monthlyNeed", { amount, date })}</FittedCaption>;
 }

@@ -2,11 +2,12 @@ import { useAccountList } from "@homesum/api-client/accounts.ts";
 import { useGoalList } from "@homesum/api-client/goals.ts";
 import { BlankState } from "@homesum/components/feedback/blank-state.tsx";
 import { useFigureText } from "@homesum/components/figures/figure-text.ts";
+import { FittedCaption } from "@homesum/components/figures/fitted-figure-text.tsx";
 import { Column, Row } from "@homesum/components/layout/flow.tsx";
 import { ListHeading } from "@homesum/components/layout/list-heading.tsx";
 import { Screen } from "@homesum/components/layout/screen.tsx";
 import { Tile } from "@homesum/components/layout/tile.tsx";
-import { Caption, Words } from "@homesum/components/text/words.tsx";
+import { Words } from "@homesum/components/text/words.tsx";
 import type { Goal } from "@homesum/domain/goals/schemas.ts";
 import { TargetIcon } from "phosphor-react-native/src/icons/Target";
 import type { ReactNode } from "react";
@@ -17,6 +18,10 @@ import { useRefresh } from "../shell/refresh.ts";
 import { SectionTabs } from "../shell/section-tabs.tsx";
 import { useAddGoal } from "./add-goal.tsx";
 import { GoalCard } from "./goal-card.tsx";
+import { GOAL_HEADING_INSET } from "./goal-progress.tsx";
+
+/** The account's tile and the gap after it. */
+const TILE_INSET = 54;
 
 export function GoalsScreen(): ReactNode {
   return (
@@ -50,12 +55,12 @@ function GoalHeading({ goal: { account, target } }: { goal: Goal }): ReactNode {
       <Tile emoji={account.emoji} color={account.color} />
       <Column gap={2} style={{ flex: 1 }}>
         <Words variant="strong">{account.archived ? t("archivedAccount", { name }) : name}</Words>
-        <Caption>
+        <FittedCaption inset={GOAL_HEADING_INSET + TILE_INSET}>
           {t("balanceOfTarget", {
             balance: figureText.amount(balance, currency, { bare: true }),
             target: figureText.amount(target, currency),
           })}
-        </Caption>
+        </FittedCaption>
       </Column>
     </Row>
   );

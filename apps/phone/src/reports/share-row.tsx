@@ -14,6 +14,9 @@ import { View } from "react-native";
 
 const CARET_SIZE = 14;
 
+/** The screen gutters, card padding, tile and caret around the amount. */
+const AMOUNT_INSET = 134;
+
 type ShareRowProps = {
   title: string;
   line: CategoryLine & { percent: Exact };
@@ -43,7 +46,7 @@ export function ShareRow({ title, line, currency, onPress }: ShareRowProps): Rea
       }
       onPress={onPress}
     >
-      <Figure amount={line.amount} currency={currency} align="right" bare />
+      <Figure amount={line.amount} currency={currency} inset={AMOUNT_INSET} align="right" bare />
     </ListRow>
   );
 }

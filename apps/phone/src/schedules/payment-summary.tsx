@@ -10,6 +10,9 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import type { Payment, PaymentDescription } from "./describe-payment.ts";
 
+/** The screen gutters, card padding, tile and pause switch around the amount. */
+const AMOUNT_INSET = 186;
+
 type PaymentSummaryProps = {
   payment: Payment;
   description: PaymentDescription;
@@ -40,6 +43,7 @@ export function PaymentSummary({
         <Figure
           amount={type === "expense" ? new Exact(amount).neg() : amount}
           currency={currency}
+          inset={AMOUNT_INSET}
           signed={type === "income"}
           tone={type === "income" ? undefined : "text"}
         />

@@ -1,6 +1,7 @@
 import { ActionButton } from "@homesum/components/controls/action-button.tsx";
 import { Figure } from "@homesum/components/figures/figure.tsx";
 import { useFigureText } from "@homesum/components/figures/figure-text.ts";
+import { FittedFigureText } from "@homesum/components/figures/fitted-figure-text.tsx";
 import { RowsCard } from "@homesum/components/layout/cards.tsx";
 import { Column } from "@homesum/components/layout/flow.tsx";
 import { Screen } from "@homesum/components/layout/screen.tsx";
@@ -64,7 +65,7 @@ export function ArchivedTransaction({
     },
     { label: t("date.label"), text: writeDate(transaction.date) },
     { label: t("note"), text: transaction.note },
-  ].filter(({ text }) => text);
+  ].flatMap(({ label, text }) => (text ? { label, text } : []));
 
   return (
     <Screen
@@ -87,7 +88,7 @@ export function ArchivedTransaction({
         {details.map(({ label, text }) => (
           <Column key={label} gap={2} style={{ paddingVertical: 12 }}>
             <Caption>{label}</Caption>
-            <Words variant="strong">{text}</Words>
+            <FittedFigureText variant="strong">{text}</FittedFigureText>
           </Column>
         ))}
       </RowsCard>

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { View, type ViewStyle } from "react-native";
 import { useAnnouncement } from "../feedback/announcement.ts";
+import { FittedCaption } from "../figures/fitted-figure-text.tsx";
 import { Caption } from "../text/words.tsx";
 import { useColors } from "../theme/colors.ts";
 import { RADIUS } from "../theme/metrics.ts";
@@ -21,8 +22,8 @@ type FieldFrameProps = FieldNotes & { focused?: boolean; children: ReactNode };
 /** A field's outline, with its error or else its hint below. */
 export function FieldFrame({ error, hint, focused, children }: FieldFrameProps): ReactNode {
   const colors = useColors();
-  const calm = focused ? colors.accent : colors.outline;
-  const borderColor = error ? colors.loss : calm;
+  const validColor = focused ? colors.accent : colors.outline;
+  const borderColor = error ? colors.loss : validColor;
   const frame: ViewStyle = {
     backgroundColor: colors.card,
     borderColor,
@@ -34,7 +35,7 @@ export function FieldFrame({ error, hint, focused, children }: FieldFrameProps):
     <View style={{ gap: 4 }}>
       <View style={frame}>{children}</View>
       <FieldError message={error} />
-      {hint && !error ? <Caption>{hint}</Caption> : null}
+      {hint && !error ? <FittedCaption>{hint}</FittedCaption> : null}
     </View>
   );
 }

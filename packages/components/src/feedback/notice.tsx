@@ -2,6 +2,7 @@ import { WarningIcon } from "phosphor-react-native/src/icons/Warning";
 import { WarningCircleIcon } from "phosphor-react-native/src/icons/WarningCircle";
 import type { ReactNode } from "react";
 import { Touchable } from "../controls/touchable.tsx";
+import { FittedCaption } from "../figures/fitted-figure-text.tsx";
 import { Row } from "../layout/flow.tsx";
 import { Glyph } from "../text/glyph.tsx";
 import { Words } from "../text/words.tsx";
@@ -19,34 +20,34 @@ type NoticeProps = {
 export function Notice({ kind, action, children }: NoticeProps): ReactNode {
   const colors = useColors();
   useAnnouncement(kind === "failure" ? children : undefined);
-  const look =
+  const variant =
     kind === "caution"
       ? ({
           role: "status",
           icon: WarningIcon,
-          mark: "caution",
-          ink: "caution",
+          iconTone: "caution",
+          textTone: "caution",
           fill: colors.cautionFill,
         } as const)
       : ({
           role: "alert",
           icon: WarningCircleIcon,
-          mark: "loss",
-          ink: "text",
+          iconTone: "loss",
+          textTone: "text",
           fill: tint(colors.loss),
         } as const);
   return (
     <Row
-      role={look.role}
-      style={{ backgroundColor: look.fill, borderRadius: RADIUS.button, paddingHorizontal: 12 }}
+      role={variant.role}
+      style={{ backgroundColor: variant.fill, borderRadius: RADIUS.button, paddingHorizontal: 12 }}
     >
-      <Glyph icon={look.icon} tone={look.mark} size={20} />
-      <Words variant="caption" tone={look.ink} style={{ flex: 1, paddingVertical: 12 }}>
+      <Glyph icon={variant.icon} tone={variant.iconTone} size={20} />
+      <FittedCaption tone={variant.textTone} style={{ flex: 1, paddingVertical: 12 }}>
         {children}
-      </Words>
+      </FittedCaption>
       {action && (
         <Touchable onPress={action.onPress}>
-          <Words variant="control" tone={look.ink}>
+          <Words variant="control" tone={variant.textTone}>
             {action.label}
           </Words>
         </Touchable>

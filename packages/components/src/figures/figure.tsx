@@ -19,6 +19,8 @@ type FigureProps = FigureStyle &
     amount: Exact | DecimalText;
     currency: string;
     size?: keyof typeof VARIANTS | "hero";
+    /** The part of the screen's width that is unavailable, if more than in a list row. */
+    inset?: number;
   };
 
 /** Draws every amount in the app. Without a `tone`, the sign that shows gives the color. */
@@ -29,6 +31,7 @@ export function Figure({
   tone,
   align,
   mostGrowth,
+  inset,
   testID,
   ...style
 }: FigureProps): ReactNode {
@@ -51,6 +54,7 @@ export function Figure({
       tone={tone ?? TONE_OF_SIGN[text.charAt(0)]}
       align={align}
       mostGrowth={mostGrowth}
+      inset={inset}
       testID={testID}
     >
       {text}

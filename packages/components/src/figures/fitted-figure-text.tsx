@@ -1,36 +1,37 @@
 import type { ReactNode } from "react";
-import { useWindowDimensions } from "react-native";
 import { Words, type WordsProps } from "../text/words.tsx";
-import { COLUMN_WIDTH } from "../theme/metrics.ts";
 import { TYPE, type TypeVariant } from "../theme/typography.ts";
-import { emsOfDigits } from "./hero-size.ts";
+import { useAmountFit } from "./amount-fit.ts";
 
-/** The screen gutters, card padding and leading tile of a list row. */
-const LIST_ROW_INSET = 116;
+/** Below this size an amount is illegible, so it wraps instead. */
+const MIN_FONT_SIZE = 8;
 
-type FittedFigureTextProps = Omit<WordsProps, "style"> & {
+type FittedFigureTextProps = WordsProps & {
   variant: TypeVariant;
-  /** A formatted amount, optionally followed by a space and its currency code. */
+  /** A formatted amount, or any text that may contain amounts. */
   children: string;
   /** The part of the screen's width that is unavailable to the text. */
   inset?: number;
 };
 
-/** Caps the font size so that the digits stay on one line. The currency code may wrap. */
-export function FittedFigureText({
-  inset = LIST_ROW_INSET,
-  mostGrowth = Number.POSITIVE_INFINITY,
-  ...textProps
-}: FittedFigureTextProps): ReactNode {
-  const availableWidth = Math.min(useWindowDimensions().width, COLUMN_WIDTH) - inset;
-  const { fontSize } = TYPE[textProps.variant];
-  const [digits = ""] = textProps.children.split(" ");
-  const maxScale = Math.min(availableWidth / (emsOfDigits(digits) * fontSize), mostGrowth);
+/** Caps the font size so that no amount is split across lines. The rest of the text may wrap. */
+export function FittedFigureText({ inset, ...textProps }: FittedFigureTextProps): ReactNode {
+  const { children, variant, style, mostGrowth = Number.POSITIVE_INFINITY } = textProps;
+  const fit = useAmountFit(children, variant, inset);
+  if (!fit) return <Words {...textProps} />;
+
+  const maxScale = Math.min(fit.maxScale, mostGrowth);
+  const fontSize = Math.max(TYPE[variant].fontSize * maxScale, MIN_FONT_SIZE);
   return (
     <Words
       {...textProps}
       mostGrowth={Math.max(maxScale, 1)}
-      style={maxScale < 1 && { fontSize: Math.floor(fontSize * maxScale) }}
+      style={[style, maxScale < 1 && { fontSize }]}
     />
   );
+}
+
+/** A `Caption` for text that may contain amounts. */
+export function FittedCaption(props: Omit<FittedFigureTextProps, "variant">): ReactNode {
+  return <FittedFigureText variant="caption" tone="secondary" {...props} />;
 }

@@ -3,9 +3,10 @@ import { TextInput, View } from "react-native";
 import { FieldError } from "../controls/field-frame.tsx";
 import { getSelectionProps } from "../controls/selection-colors.ts";
 import { BARE_INPUT, type TextBoxProps } from "../controls/text-box.tsx";
-import { Caption, capGrowth, Words } from "../text/words.tsx";
+import { capGrowth, Words } from "../text/words.tsx";
 import { useColors } from "../theme/colors.ts";
 import { FONT } from "../theme/typography.ts";
+import { FittedCaption } from "./fitted-figure-text.tsx";
 import { emsOfDigits, HERO_CODE_SIZE, useHeroSize } from "./hero-size.ts";
 
 /** The large, unframed amount field of a screen's header. Its font shrinks to fit one line. */
@@ -58,7 +59,7 @@ export function HeroInput({
         </View>
       </View>
       <FieldError message={error} />
-      {hint && !error ? <Caption>{hint}</Caption> : null}
+      {hint && !error ? <FittedCaption>{hint}</FittedCaption> : null}
     </View>
   );
 }

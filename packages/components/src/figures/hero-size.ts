@@ -6,8 +6,8 @@ const MOST_GROWTH = 1.4;
 const HEADER_MARGINS = 44;
 
 /** Widths in ems. The serif's digits are all one width, so a figure's needs no measuring. */
-const DIGIT = 0.54;
-const MARK = 0.3;
+const DIGIT = 0.547;
+const MARK = 0.307;
 const CAPITAL = 0.72;
 
 export const HERO_CODE_SIZE = 16;

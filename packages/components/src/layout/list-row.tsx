@@ -1,7 +1,9 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Touchable, type TouchableProps } from "../controls/touchable.tsx";
-import { Caption, Words } from "../text/words.tsx";
+import { useAmountFit } from "../figures/amount-fit.ts";
+import { FittedCaption } from "../figures/fitted-figure-text.tsx";
+import { Words } from "../text/words.tsx";
 import type { Tone } from "../theme/colors.ts";
 
 export type ListRowProps = Pick<
@@ -29,15 +31,17 @@ export function ListRow({
   ...touchable
 }: ListRowProps): ReactNode {
   const Frame = touchable.onPress ? Touchable : View;
+  // `children` wrap to the next line rather than split an amount in `subtitle`.
+  const minWidth = useAmountFit(subtitle ?? "", "caption")?.width;
   return (
     <Frame {...touchable} style={styles.row}>
       {leading}
       <View style={styles.body}>
-        <View style={styles.words}>
+        <View style={[styles.words, { minWidth }]}>
           <Words variant="strong" tone={tone}>
             {title}
           </Words>
-          {subtitle ? <Caption>{subtitle}</Caption> : null}
+          {subtitle ? <FittedCaption>{subtitle}</FittedCaption> : null}
         </View>
         {children ? <View style={styles.figures}>{children}</View> : null}
       </View>
