@@ -45,7 +45,7 @@ function interruptDailyJob(injectFault, databaseUrl) {
 
 /** Replaces waiting for the retry delay and the next cron tick. */
 async function triggerRetry() {
-  await testServer.sql`update profiles set daily_job_at = now() - interval '1 minute'`;
+  await testServer.sql`update profiles set daily_job_at = 'epoch'`;
   await testServer.sql`select graphile_worker.add_job(${dailyJob.name})`;
 }
 
