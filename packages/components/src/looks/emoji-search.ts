@@ -1,12 +1,18 @@
 import { emojiField } from "@homesum/domain/api/fields.ts";
 import { foldForSearch } from "@homesum/domain/text/fold.ts";
-import { emojisByCategory } from "rn-emoji-keyboard";
+import keywordsByEmoji from "emojilib";
+import metadataByEmoji from "unicode-emoji-json/data-by-emoji.json";
 
 export type NamedEmoji = { emoji: string; name: string };
 
 export const SKIN_TONES = ["", "🏻", "🏼", "🏽", "🏾", "🏿"];
 
-let index: (NamedEmoji & { toneEnabled: boolean; words: string })[] | undefined;
+/** Newer emoji appear only in search results, because older systems draw them as empty boxes. */
+const MAX_UNFILTERED_VERSION = 15;
+
+type IndexEntry = NamedEmoji & { version: number; supportsSkinTone: boolean; words: string };
+
+let index: IndexEntry[] | undefined;
 
 const isEmoji = (text: string): boolean => emojiField.safeParse(text).success;
 
@@ -15,23 +21,31 @@ function normalizeWords(text: string): string {
   return foldForSearch(text).replace(/[-_:'’]/g, " ");
 }
 
+function buildIndex(): IndexEntry[] {
+  return Object.entries(metadataByEmoji).map(
+    ([emoji, { name, emoji_version, skin_tone_support }]) => ({
+      emoji,
+      name,
+      version: Number(emoji_version),
+      supportsSkinTone: skin_tone_support,
+      words: normalizeWords(` ${name} ${keywordsByEmoji[emoji]?.join(" ") ?? ""}`),
+    }),
+  );
+}
+
 /** If `text` is itself an emoji it is returned as is, which covers those newer than the index. */
 export function searchEmoji(text: string, tone: string): NamedEmoji[] {
   const query = text.trim();
   if (isEmoji(query)) return [{ emoji: query, name: query }];
 
-  index ??= emojisByCategory
-    .flatMap(({ data }) => data)
-    .map((entry) => ({
-      ...entry,
-      words: normalizeWords(` ${entry.name} ${entry.keywords?.join(" ")}`),
-    }));
+  index ??= buildIndex();
   const queryWords = normalizeWords(query).split(/\s+/);
   return index
+    .filter(({ version }) => query !== "" || version <= MAX_UNFILTERED_VERSION)
     .filter(({ words }) => queryWords.every((word) => words.includes(` ${word}`)))
-    .map(({ emoji, name, toneEnabled }) => ({
+    .map(({ emoji, name, supportsSkinTone }) => ({
       name,
-      emoji: toneEnabled && tone ? inTone(emoji, tone) : emoji,
+      emoji: supportsSkinTone && tone ? inTone(emoji, tone) : emoji,
     }));
 }
 
