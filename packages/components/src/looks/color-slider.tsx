@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { createAdjustableProps } from "../controls/adjustable-props.ts";
 import { Caption } from "../text/words.tsx";
+import { useColors } from "../theme/colors.ts";
 import { TOUCH_TARGET } from "../theme/metrics.ts";
 
 const THUMB = 28;
@@ -25,6 +26,7 @@ export function ColorSlider({
   colorAt,
   onChange,
 }: ColorSliderProps): ReactNode {
+  const colors = useColors();
   const [travel, setTravel] = useState(1);
   const set = (next: number): void => onChange(Math.round(Math.min(Math.max(next, 0), most)));
   const follow = ({ x }: { x: number }): void => set(((x - THUMB / 2) / travel) * most);
@@ -49,7 +51,7 @@ export function ColorSlider({
             colors={[sixth(0), sixth(1), ...[2, 3, 4, 5, 6].map(sixth)]}
             start={[0, 0]}
             end={[1, 0]}
-            style={styles.track}
+            style={[styles.track, { borderColor: colors.line }]}
           />
           <View
             style={[
@@ -65,7 +67,7 @@ export function ColorSlider({
 
 const styles = StyleSheet.create({
   slider: { height: TOUCH_TARGET, justifyContent: "center" },
-  track: { height: 20, borderRadius: 10 },
+  track: { height: 20, borderRadius: 10, borderWidth: 1 },
   thumb: {
     position: "absolute",
     width: THUMB,

@@ -88,7 +88,7 @@ export function LookFields({ emoji, color, suggestions, onChange }: LookFieldsPr
 type SwatchProps = { label?: string; color?: string; chosen: boolean; onPress: () => void };
 
 function Swatch({ label, color, chosen, onPress }: SwatchProps): ReactNode {
-  const { page } = useColors();
+  const { page, line } = useColors();
   return (
     <Touchable
       role="radio"
@@ -97,7 +97,10 @@ function Swatch({ label, color, chosen, onPress }: SwatchProps): ReactNode {
       onPress={onPress}
       style={styles.swatch}
     >
-      <View aria-hidden style={[styles.disc, { backgroundColor: color ?? page }]}>
+      <View
+        aria-hidden
+        style={[styles.disc, { backgroundColor: color ?? page, borderColor: line }]}
+      >
         {color && chosen && (
           <CheckIcon
             size={20}
@@ -117,6 +120,8 @@ const styles = StyleSheet.create({
   disc: {
     width: 38,
     height: 38,
+    // Keeps a color that equals the background visible.
+    borderWidth: 1,
     borderRadius: RADIUS.round,
     alignItems: "center",
     justifyContent: "center",
