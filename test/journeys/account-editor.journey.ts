@@ -85,6 +85,15 @@ test("the emoji search keeps flags, skin tones and joined emoji whole", async ({
   expect((await savedAccount(phone)).emoji).toBe("👩🏽‍💻");
 });
 
+test("the editor names both currencies when the rate between them is missing", async ({
+  phone,
+}) => {
+  await phone.tap(/^Currency/);
+  await pickCurrency(phone, "ISK");
+
+  await expect(phone.text("ISK has no rate to EUR yet")).toBeVisible();
+});
+
 test("any color can be mixed or typed", async ({ phone }) => {
   await phone.fill("Name", "Own color");
   await phone.choose("Your own color");

@@ -49,7 +49,7 @@ for (const grouping of ["Day", "Month"]) {
     await chart.plot.press("Home");
 
     await expect(phone.testId("caution-band")).toHaveCount(1);
-    await expect(phone.text("VND had no rate on the shaded days")).toBeVisible();
+    await expect(phone.text("VND had no rate to EUR on the shaded days")).toBeVisible();
     await expect(chart.tooltip).toHaveText("10 Oct 2026100.00 EURLeaves out VND");
   });
 }
@@ -64,7 +64,15 @@ test("by month, days without a rate between two points are shaded", async ({ pho
   await expect(chart.plot).toHaveAttribute("aria-valuemax", "4");
 
   await expect(phone.testId("caution-band")).toHaveCount(1);
-  await expect(phone.text("TON had no rate on the shaded days")).toBeVisible();
+  await expect(phone.text("TON had no rate to EUR on the shaded days")).toBeVisible();
+});
+
+test("the notice names a primary currency that has no rate", async ({ phone }) => {
+  await user.addAccount("USD", "100", { openingDate: "2026-10-11" });
+  await user.patch("/profile", { primaryCurrency: "ISK" });
+  await openChart(phone, user);
+
+  await expect(phone.text("USD had no rate to ISK on the shaded days")).toBeVisible();
 });
 
 test("a total in BTC keeps its decimals on the axis", async ({ phone }) => {

@@ -70,7 +70,7 @@ test("the screen fits an unpriced extreme amount and a 40-character note", async
   await addMonthlyCharges({ note: "W".repeat(40) });
   await addSubscription(await user.addAccount("ETH"), { amount: "0.000000000000000001" });
   await phone.open(user, PATH);
-  await expect(phone.text("Charges in ETH have no rate")).toBeVisible();
+  await expect(phone.text("Charges in ETH have no rate to EUR")).toBeVisible();
   await expect(phone.testId("candidate")).toBeVisible();
   await expectSound(phone, "subscriptions");
 });

@@ -135,7 +135,9 @@ export function AccountEditor({ account }: { account?: Account }): ReactNode {
         </Row>
         <Row spread style={{ marginBottom: -8 }}>
           {rate === null && (
-            <Caption tone="caution">{t("editor.noRate", { code: currency })}</Caption>
+            <Caption tone="caution" style={{ paddingVertical: 4 }}>
+              {t("editor.noRate", { code: currency, primary })}
+            </Caption>
           )}
           {rate && currency !== primary && (
             <Caption>{figureText.rate({ base: currency, quote: primary, rate })}</Caption>

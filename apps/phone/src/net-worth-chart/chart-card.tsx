@@ -33,11 +33,12 @@ export function ChartCard({ seriesQuery, grouping }: ChartCardProps): ReactNode 
           )}
         </Loaded>
       </PlaceholderDimmer>
-      {unpricedCodes.size > 0 && (
+      {seriesQuery.data && unpricedCodes.size > 0 && (
         <Notice kind="caution">
           {t("unpriced.notice", {
             count: unpricedCodes.size,
             codes: [...unpricedCodes].sort().join(", "),
+            currency: seriesQuery.data.currency,
           })}
         </Notice>
       )}

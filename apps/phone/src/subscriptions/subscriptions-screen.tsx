@@ -107,7 +107,9 @@ export function SubscriptionsScreen(): ReactNode {
       below={tracked.length === 0 && emptyState}
     >
       {unpriced.length > 0 && (
-        <Notice kind="caution">{t("unpriced", { currencies: unpriced.join(", ") })}</Notice>
+        <Notice kind="caution">
+          {t("unpriced", { currencies: unpriced.join(", "), currency: subscriptions.currency })}
+        </Notice>
       )}
       {tracked.some(({ due }) => due > 0) && <DueCard schedules={allSchedules} />}
       {candidates.length > 0 && (
