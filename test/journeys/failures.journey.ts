@@ -68,7 +68,8 @@ test("a cold start draws the cached Home while the server hangs, then spins, the
 
 test("a screen that crashes shows a way back", async ({ phone }) => {
   await phone.page.route("**/api/net-worth", (route) => route.fulfill({ json: {} }));
-  await phone.tap(/Rates as of/);
+  // Not a tap on the refresh button, which a start-up refetch could unmount first.
+  await phone.returnAt(`${TODAY}T13:01:00Z`);
   await expect(phone.role("heading", "This screen broke")).toBeVisible();
 
   await phone.page.unroute("**/api/net-worth");
